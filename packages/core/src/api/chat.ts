@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { siteSchema } from '../pricing/site';
+import { chatTurnSchema, idSchema, proposalSchema } from '../records';
+import { languageSchema } from '../vocabulary';
+
+export const chatRequestSchema = z.object({
+  projectId: idSchema,
+  messages: z.array(chatTurnSchema).min(1),
+  language: languageSchema.optional(),
+});
+export type ChatRequest = z.infer<typeof chatRequestSchema>;
+
+export const chatReplySchema = z.object({
+  text: z.string(),
+  proposedItems: z.array(proposalSchema),
+  /** A question to show after the proposals. With no proposals, the question is in `text`. */
+  followUp: z.string().optional(),
+  quickReplies: z.array(z.string()),
+  /** How many of the model's items were dropped as invalid. */
+  unreadableCount: z.int(),
+  /** What the last message said about the site, for the phone to keep on the project. */
+  site: siteSchema.optional(),
+});
+export type ChatReply = z.infer<typeof chatReplySchema>;

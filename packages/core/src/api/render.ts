@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { fileKeySchema, idSchema } from '../records';
+
+export const renderRequestSchema = z.object({
+  photoKey: fileKeySchema,
+  prompt: z.string(),
+  parentId: idSchema.optional(),
+});

@@ -1,0 +1,3 @@
+export * from './grouping';
+export * from './lines';
+export * from './totals';

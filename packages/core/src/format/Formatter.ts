@@ -1,0 +1,121 @@
+import { format as formatWithPattern } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+import { roundHalfUp } from '../money';
+import {
+  UNIT_NAMES,
+  UNIT_PLURALS,
+  type Language,
+  type Unit,
+  type UnitSystem,
+} from '../vocabulary';
+import { UnitConverter } from './conversion';
+
+const NUMBER_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+const DATE_LOCALES = { en: enGB, fr };
+const DATE_PATTERNS = {
+  day: 'd MMM',
+  month: 'MMMM yyyy',
+  short: 'd MMM yyyy',
+  full: 'd MMMM yyyy',
+};
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Writes stored values in the user's language and units, for screens and exports alike. */
+export class Formatter {
+  readonly convert: UnitConverter;
+  private readonly cents: Intl.NumberFormat;
+  private readonly wholeEuros: Intl.NumberFormat;
+  private readonly rates: Intl.NumberFormat;
+  private readonly decimals: Intl.NumberFormat;
+  private readonly percents: Intl.NumberFormat;
+
+  constructor(
+    readonly language: Language,
+    readonly unitSystem: UnitSystem = 'metric',
+  ) {
+    const locale = NUMBER_LOCALES[language];
+    const euros = { style: 'currency', currency: 'EUR' } as const;
+    this.convert = new UnitConverter(unitSystem);
+    this.cents = new Intl.NumberFormat(locale, euros);
+    this.wholeEuros = new Intl.NumberFormat(locale, {
+      ...euros,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    this.rates = new Intl.NumberFormat(locale, {
+      ...euros,
+      maximumFractionDigits: this.shownDecimals,
+    });
+    this.decimals = new Intl.NumberFormat(locale, {
+      maximumFractionDigits: this.shownDecimals,
+    });
+    this.percents = new Intl.NumberFormat(locale, {
+      style: 'percent',
+      maximumFractionDigits: 1,
+    });
+  }
+
+  /** €1,440.00 */
+  money(amount: number): string {
+    return this.cents.format(amount);
+  }
+
+  /** €1,440 */
+  roundMoney(amount: number): string {
+    return this.wholeEuros.format(amount);
+  }
+
+  number(value: number): string {
+    return this.decimals.format(value);
+  }
+
+  /** 0.1 is 10%. */
+  percent(ratio: number): string {
+    return this.percents.format(ratio);
+  }
+
+  unit(unit: Unit): string {
+    return UNIT_NAMES[this.unitSystem][unit][this.language];
+  }
+
+  /** 18 m² */
+  quantity(stored: number, unit: Unit): string {
+    const plural = stored > 1 ? UNIT_PLURALS[unit]?.[this.language] : undefined;
+    const figure = this.number(this.convert.shownQuantity(stored, unit));
+    return figure + NO_BREAK_SPACE + (plural ?? this.unit(unit));
+  }
+
+  /** €80.00, for one of the unit that the user sees. */
+  unitPrice(stored: number, unit: Unit): string {
+    return this.rates.format(this.convert.shownPrice(stored, unit));
+  }
+
+  /** €80.00 / m² */
+  pricePerUnit(stored: number, unit: Unit): string {
+    return `${this.unitPrice(stored, unit)} / ${this.unit(unit)}`;
+  }
+
+  /** A number as a field starts with it, which `parseTypedNumber` reads back. */
+  forInput(shown: number | undefined): string {
+    if (shown === undefined) {
+      return '';
+    }
+    const text = String(roundHalfUp(shown, this.shownDecimals));
+    // Exactly three decimals could be taken for thousands.
+    const unambiguous = /\.\d{3}$/.test(text) ? `${text}0` : text;
+    return this.language === 'fr' ? unambiguous.replace('.', ',') : unambiguous;
+  }
+
+  date(isoDate: string, style: keyof typeof DATE_PATTERNS = 'full'): string {
+    return formatWithPattern(parseISO(isoDate), DATE_PATTERNS[style], {
+      locale: DATE_LOCALES[this.language],
+    });
+  }
+
+  /** Metric figures show as they were typed. Converted ones never end, so they are cut short. */
+  private get shownDecimals(): number {
+    return this.unitSystem === 'metric' ? 3 : 2;
+  }
+}

@@ -1,0 +1,4 @@
+export * from './conversion';
+export * from './foldText';
+export * from './Formatter';
+export * from './typedNumber';

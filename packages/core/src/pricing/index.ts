@@ -1,0 +1,4 @@
+export * from './priceBook';
+export * from './priceOrigin';
+export * from './site';
+export * from './working';

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { brandsSchema, unitPriceSchema } from '../records/lineItem';
+import { tradeSchema, translatedTextSchema, unitSchema } from '../vocabulary';
+
+export const measureSchema = z.enum([
+  'floor',
+  'ceiling',
+  'walls',
+  'wallsAndCeiling',
+  'tiledWalls',
+  'wetArea',
+  'splashback',
+  'outerWalls',
+  'roof',
+  'skirting',
+  'perimeter',
+  'kitchenRun',
+  'gutters',
+  'doors',
+  'windows',
+  'sockets',
+  'lights',
+  'radiators',
+  'waterPoints',
+  'one',
+]);
+export type Measure = z.infer<typeof measureSchema>;
+
+/** A service's quantity is a measure of the room, times a factor. */
+const quantityRuleSchema = z.object({
+  measure: measureSchema,
+  factor: z.number().positive().optional(),
+});
+
+const keywordsSchema = z.array(z.string().min(1)).min(1);
+
+export const serviceSchema = z.object({
+  code: z.string().regex(/^[a-z0-9-]+$/),
+  trade: tradeSchema,
+  label: translatedTextSchema,
+  description: translatedTextSchema,
+  /** The words that people use for it. */
+  keywords: z.object({ en: keywordsSchema, fr: keywordsSchema }),
+  unit: unitSchema,
+  unitPriceLow: unitPriceSchema,
+  unitPriceMid: unitPriceSchema,
+  unitPriceHigh: unitPriceSchema,
+  brands: brandsSchema.optional(),
+  quantityRule: quantityRuleSchema,
+});
+export type Service = z.infer<typeof serviceSchema>;
+
+/** National prices in euros, excluding VAT, as they stand on `date`. */
+export const priceBookSchema = z.object({
+  date: z.iso.date(),
+  bt01: z.number().positive(),
+  services: z.array(serviceSchema),
+});
+export type PriceBook = z.infer<typeof priceBookSchema>;

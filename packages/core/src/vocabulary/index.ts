@@ -1,0 +1,5 @@
+export * from './languages';
+export * from './qualities';
+export * from './rooms';
+export * from './trades';
+export * from './units';

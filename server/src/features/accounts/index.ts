@@ -1,0 +1,2 @@
+export { addAccountRoutes } from './routes';
+export { requireToken } from './requireToken';

@@ -1,0 +1,8 @@
+export {
+  readFileBytes,
+  removeFiles,
+  requireFile,
+  saveFile,
+  type ProjectFile,
+} from './projectFiles';
+export { addFileRoutes } from './routes';

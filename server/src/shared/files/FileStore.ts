@@ -1,0 +1,10 @@
+import type { Readable } from 'node:stream';
+
+/** Holds bytes by id. Who owns them is the database's business. */
+export interface FileStore {
+  /** Stores all of the content, or nothing. */
+  write(blobId: string, content: Readable): Promise<void>;
+  read(blobId: string): Promise<Readable>;
+  /** Does nothing if the id is not stored. */
+  remove(blobId: string): Promise<void>;
+}

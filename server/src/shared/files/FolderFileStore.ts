@@ -1,0 +1,37 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { FileStore } from './FileStore';
+
+export class FolderFileStore implements FileStore {
+  constructor(private readonly folder: string) {}
+
+  async write(blobId: string, content: Readable): Promise<void> {
+    const partialPath = `${this.pathOf(blobId)}.partial`;
+    await mkdir(this.folder, { recursive: true });
+    try {
+      await pipeline(
+        content,
+        createWriteStream(partialPath, { flush: true, mode: 0o600 }),
+      );
+      await rename(partialPath, this.pathOf(blobId));
+    } finally {
+      await rm(partialPath, { force: true });
+    }
+  }
+
+  async read(blobId: string): Promise<Readable> {
+    const file = await open(this.pathOf(blobId));
+    return file.createReadStream();
+  }
+
+  async remove(blobId: string): Promise<void> {
+    await rm(this.pathOf(blobId), { force: true });
+  }
+
+  private pathOf(blobId: string): string {
+    return path.join(this.folder, blobId);
+  }
+}

@@ -1,0 +1,27 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './ApiError';
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.statusCode === 413) {
+    return new ApiError('too_large', error.message);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError('invalid_request', error.message);
+  }
+  return new ApiError('internal_error', 'Something went wrong on the server.');
+}
+
+export function replyWithError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const apiError = toApiError(error);
+  if (apiError.code === 'internal_error') {
+    request.log.error({ err: error }, 'request failed');
+  }
+  return reply.code(apiError.statusCode).send(apiError.toReply());
+}

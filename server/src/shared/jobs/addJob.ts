@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../database/openDatabase';
+
+interface JobOptions {
+  delayMs?: number;
+  /** Jobs that share a queue run one at a time, in order, across all server processes. */
+  queueName?: string;
+  maxAttempts?: number;
+}
+
+/** Queues a durable job. Inside a transaction, the job exists only if that commits. */
+export async function addJob(
+  db: Queryable,
+  task: string,
+  payload: object,
+  options: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.add_job(
+      ${task},
+      payload => ${JSON.stringify(payload)}::json,
+      queue_name => ${options.queueName ?? null},
+      run_at => clock_timestamp() + ${options.delayMs ?? 0} * interval '1 millisecond',
+      max_attempts => ${options.maxAttempts ?? null}
+    )`);
+}
