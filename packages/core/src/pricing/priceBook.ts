@@ -8,8 +8,10 @@ export const measureSchema = z.enum([
   'walls',
   'wallsAndCeiling',
   'tiledWalls',
+  'wallsAboveTiles',
   'wetArea',
   'splashback',
+  'footprint',
   'outerWalls',
   'roof',
   'skirting',
@@ -31,6 +33,7 @@ const quantityRuleSchema = z.object({
   measure: measureSchema,
   factor: z.number().positive().optional(),
 });
+export type QuantityRule = z.infer<typeof quantityRuleSchema>;
 
 const keywordsSchema = z.array(z.string().min(1)).min(1);
 

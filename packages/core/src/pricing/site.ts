@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const siteSchema = z.object({
   /** 0 is the ground floor. */
   floor: z.int().min(0).max(60).optional(),
+  /** How many levels the home itself has. */
+  storeys: z.int().min(1).max(10).optional(),
   hasLift: z.boolean().optional(),
   isOccupied: z.boolean().optional(),
   isOldBuilding: z.boolean().optional(),

@@ -1,0 +1,67 @@
+import type { Unit } from '../../vocabulary';
+import type { Measure } from '../priceBook';
+import type { Site } from '../site';
+import type { Term, TermName } from '../working';
+import {
+  countDoors,
+  countLights,
+  countRadiators,
+  countSockets,
+  countWaterPoints,
+  countWindows,
+} from './counts';
+import { footprint, gutters, outerWalls, roof } from './envelope';
+import { sumOverRooms } from './layout';
+import type { Shape } from './shape';
+import {
+  flatArea,
+  perimeter,
+  skirting,
+  walls,
+  wallsAndCeiling,
+} from './surfaces';
+import { assumed } from './terms';
+import {
+  kitchenRun,
+  splashback,
+  tiledWalls,
+  wallsAboveTiles,
+  wetArea,
+} from './wetRooms';
+
+interface Method {
+  unit: Unit;
+  termsFor: (shape: Shape, site: Site) => Term[];
+}
+
+/** Whoever asks for a window in a room that usually has none means one. */
+function counting(name: TermName, count: (room: Shape) => number): Method {
+  return {
+    unit: 'unit',
+    termsFor: shape => [assumed(name, Math.max(1, sumOverRooms(shape, count)))],
+  };
+}
+
+export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
+  floor: { unit: 'm2', termsFor: shape => flatArea('floor', shape) },
+  ceiling: { unit: 'm2', termsFor: shape => flatArea('ceiling', shape) },
+  walls: { unit: 'm2', termsFor: walls },
+  wallsAndCeiling: { unit: 'm2', termsFor: wallsAndCeiling },
+  tiledWalls: { unit: 'm2', termsFor: tiledWalls },
+  wallsAboveTiles: { unit: 'm2', termsFor: wallsAboveTiles },
+  wetArea: { unit: 'm2', termsFor: wetArea },
+  splashback: { unit: 'm2', termsFor: splashback },
+  footprint: { unit: 'm2', termsFor: footprint },
+  outerWalls: { unit: 'm2', termsFor: outerWalls },
+  roof: { unit: 'm2', termsFor: roof },
+  skirting: { unit: 'm', termsFor: skirting },
+  perimeter: { unit: 'm', termsFor: perimeter },
+  kitchenRun: { unit: 'm', termsFor: kitchenRun },
+  gutters: { unit: 'm', termsFor: gutters },
+  doors: counting('doorCount', countDoors),
+  windows: counting('windowCount', countWindows),
+  sockets: counting('sockets', countSockets),
+  lights: counting('lights', countLights),
+  radiators: counting('radiators', countRadiators),
+  waterPoints: counting('waterPoints', countWaterPoints),
+};
