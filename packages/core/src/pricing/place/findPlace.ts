@@ -26,10 +26,10 @@ const TOWNS = groupBy(
 const BIG_CITY_KEYS = BIG_CITIES.map(city => placeKey(city.name));
 
 const DEPARTMENT_CODES = new Map(
-  Object.entries(DEPARTMENT_NAMES).map(([code, name]) => [
-    placeKey(name),
-    code,
-  ]),
+  Object.entries(DEPARTMENT_NAMES)
+    // Typed alone, Vienne is as likely to be the town in Isère.
+    .filter(([, name]) => name !== 'Vienne')
+    .map(([code, name]) => [placeKey(name), code]),
 );
 
 /** Regions whose départements all have one factor. */

@@ -19,7 +19,9 @@ export function placeKey(name: string): string {
 }
 
 export function readAddress(typed: string): Address {
-  const text = foldText(typed.replace(/\n/g, ',')).replace(POSTAL_ROUTING, ',');
+  const text = foldText(
+    typed.replace(/\n/g, ',').replace(/\d{2,}/g, ' $& '),
+  ).replace(POSTAL_ROUTING, ',');
   return {
     postcode: text.match(POSTCODE)?.pop()?.replace(' ', ''),
     parts: text
