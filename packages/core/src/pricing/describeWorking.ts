@@ -30,6 +30,10 @@ const TERM_NAMES: Record<TermName, Translated> = {
   radiators: { en: 'radiator count', fr: 'nombre de radiateurs' },
   waterPoints: { en: 'water point count', fr: 'nombre de points d’eau' },
   ratio: { en: 'ratio', fr: 'ratio' },
+  relatedWork: {
+    en: 'from the work it goes with',
+    fr: 'd’après l’ouvrage associé',
+  },
   typical: { en: 'typical quantity', fr: 'quantité courante' },
   once: { en: 'counted once', fr: 'compté une fois' },
 };

@@ -7,6 +7,22 @@ export * from './priceBook';
 export * from './priceOrigin';
 export * from './priceService';
 export * from './PricingContext';
+export * from './review/findings';
+export * from './review/reviewEstimate';
+export type { ReviewedParts } from './review/roomWork';
+export * from './ruleCodes';
 export * from './site';
 export * from './takeOff/takeOff';
+export {
+  draftRoom,
+  templateServices,
+  usualTrades,
+  type TemplateLine,
+  type TemplateService,
+} from './templates/draftRoom';
+export {
+  WORK_SCOPE_NAMES,
+  WORK_SCOPES,
+  type WorkScope,
+} from './templates/entries';
 export * from './working';

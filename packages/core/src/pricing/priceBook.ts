@@ -60,3 +60,10 @@ export const priceBookSchema = z.object({
   services: z.array(serviceSchema),
 });
 export type PriceBook = z.infer<typeof priceBookSchema>;
+
+export function findService(
+  book: PriceBook,
+  code: string,
+): Service | undefined {
+  return book.services.find(service => service.code === code);
+}

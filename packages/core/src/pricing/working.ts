@@ -30,6 +30,7 @@ const termNameSchema = z.enum([
   'radiators',
   'waterPoints',
   'ratio',
+  'relatedWork',
   'typical',
   'once',
 ]);

@@ -1,0 +1,124 @@
+import type { RoomType } from '../../vocabulary';
+import { PITCHED_ROOFS } from './rules/building';
+import {
+  FLOOR_COVERINGS,
+  FLOOR_REMOVALS,
+  TILED_FLOORS,
+} from './rules/finishes';
+import { BASINS, BATHS, OPEN_SHOWERS, WORKTOPS } from './rules/fittings';
+
+const FITTING_REMOVALS = [
+  'remove-bath',
+  'remove-shower',
+  'remove-basin',
+  'remove-toilet',
+];
+const SHOWER = [...OPEN_SHOWERS, 'shower-screen', 'shower-mixer'];
+const PIPES = ['water-supply-point', 'waste-point'];
+const OUTLETS = ['socket', 'replace-socket', 'light-point', 'light-switch'];
+const WIRING = [
+  ...OUTLETS,
+  'partial-rewire',
+  'wiring-safety',
+  'consumer-unit',
+  'earthing',
+  'bathroom-bonding',
+  'hob-circuit',
+  'appliance-circuit',
+];
+const PAINT = [
+  'wall-preparation',
+  'ceiling-preparation',
+  'paint-walls',
+  'paint-ceiling',
+  'paint-walls-ceiling',
+];
+const KITCHEN = [
+  ...WORKTOPS,
+  'kitchen-units',
+  'kitchen-sink',
+  'kitchen-tap',
+  'kitchen-labour',
+];
+const BATHROOM = [
+  ...FITTING_REMOVALS,
+  ...SHOWER,
+  ...BATHS,
+  ...BASINS,
+  'strip-bathroom',
+  'remove-wall-tiles',
+  'complete-walk-in-shower',
+  'waterproofing',
+  'wall-tiling',
+  'bath-mixer',
+  'basin-tap',
+];
+
+/** Set against the whole home, these cover their parts in every room. */
+const HOME_WIDE: Record<string, string[]> = {
+  'full-strip-out': [
+    ...FITTING_REMOVALS,
+    ...FLOOR_REMOVALS,
+    'strip-bathroom',
+    'strip-kitchen',
+    'strip-wallpaper',
+    'remove-wall-tiles',
+    'remove-partition',
+    'remove-ceiling',
+  ],
+  'full-rewire': WIRING,
+  'full-replumb': [...PIPES, 'replumb-by-area'],
+  'replumb-by-area': PIPES,
+  'paint-walls-ceiling': ['paint-walls', 'paint-ceiling'],
+  'home-refresh': PAINT,
+  'home-renovation': [
+    ...PAINT,
+    ...FLOOR_COVERINGS,
+    ...KITCHEN,
+    ...BATHROOM,
+    'home-refresh',
+    'fitted-kitchen',
+    'complete-bathroom',
+  ],
+};
+
+export const HOME_WIDE_BUNDLES = Object.keys(HOME_WIDE);
+
+/** Services whose price includes others. */
+export const BUNDLES = new Map(
+  Object.entries({
+    ...HOME_WIDE,
+    'complete-bathroom': BATHROOM,
+    'complete-walk-in-shower': [...SHOWER, 'waterproofing'],
+    'bath-to-shower': [...SHOWER, 'remove-bath'],
+    'strip-bathroom': FITTING_REMOVALS,
+    'fitted-kitchen': KITCHEN,
+    'wall-tiling': ['wall-tiling-labour'],
+    'skim-coat': ['wall-preparation'],
+    'paint-walls': ['primer-coat'],
+    'sand-seal-floor': ['sand-floor', 'varnish-floor'],
+    'deep-clean': ['final-clean'],
+    'facade-renovation': [
+      'facade-cleaning',
+      'facade-crack-repair',
+      'facade-painting',
+    ],
+    reroof: [...PITCHED_ROOFS, 'roof-underlay'],
+  }),
+);
+
+/** Other rooms have these too, so a complete bathroom covers them only in its own zone. */
+const BATHROOM_FINISHES = [
+  ...PAINT,
+  ...PIPES,
+  ...OUTLETS,
+  ...TILED_FLOORS,
+  'remove-floor-tiles',
+];
+
+export function partsOf(code: string, roomType?: RoomType): string[] {
+  const parts = BUNDLES.get(code) ?? [];
+  return code === 'complete-bathroom' && roomType === 'bathroom'
+    ? [...parts, ...BATHROOM_FINISHES]
+    : parts;
+}

@@ -1,0 +1,123 @@
+import { groupBy } from '../../collections';
+import { foldText } from '../../format';
+import { HOME_WIDE_BUNDLES, partsOf } from './bundles';
+import type { DoubledWork } from './findings';
+import {
+  isWholeHome,
+  linesWithCode,
+  type ReviewedLine,
+  type RoomWork,
+} from './roomWork';
+import { FLOOR_COVERINGS } from './rules/finishes';
+
+export function findDoubledWork(rooms: RoomWork[]): DoubledWork[] {
+  const homeLines = rooms.filter(isWholeHome).flatMap(work => work.lines);
+  const roomLines = rooms
+    .filter(work => !isWholeHome(work))
+    .flatMap(work => work.lines);
+  return [
+    ...rooms.flatMap(repeatedLines),
+    ...rooms.flatMap(rivalFloors),
+    ...rooms.flatMap(work => bundledParts(work.lines, work)),
+    ...bundledParts(linesWithCode(homeLines, HOME_WIDE_BUNDLES), {
+      key: 'rooms',
+      lines: roomLines,
+    }),
+    ...countedWithTheHome(homeLines, roomLines),
+  ];
+}
+
+function idsOf(lines: ReviewedLine[]): string[] {
+  return lines.map(line => line.id);
+}
+
+function oneOfEachService(lines: ReviewedLine[]): [string, ReviewedLine][] {
+  return [...new Map(lines.map(line => [line.serviceCode ?? '', line]))];
+}
+
+/** A typed quantity may be for part of the room. A take-off is for all of it. */
+function isTakenOff({ working }: ReviewedLine): boolean {
+  const name = working?.terms[0]?.name;
+  return (
+    name !== undefined && !['once', 'typical', 'relatedWork'].includes(name)
+  );
+}
+
+function repeatedLines({ key, lines }: RoomWork): DoubledWork[] {
+  const alike = groupBy(
+    lines,
+    line => line.serviceCode ?? foldText(line.label),
+  );
+  return [...alike].flatMap(([service, [first, ...repeats]]) => {
+    if (!first || repeats.length === 0) {
+      return [];
+    }
+    return {
+      key: `repeated:${key}:${service.slice(0, 100)}`,
+      reason: {
+        en: `“${first.label}” is counted more than once in the same place.`,
+        fr: `«\u00a0${first.label}\u00a0» figure plusieurs fois au même endroit.`,
+      },
+      lineIds: idsOf([first, ...repeats]),
+    };
+  });
+}
+
+function rivalFloors({ key, lines }: RoomWork): DoubledWork[] {
+  const floors = linesWithCode(lines, FLOOR_COVERINGS).filter(isTakenOff);
+  if (oneOfEachService(floors).length < 2) {
+    return [];
+  }
+  const reason = {
+    en: 'More than one covering is counted over the whole of the same floor.',
+    fr: 'Plusieurs revêtements sont comptés sur la totalité du même sol.',
+  };
+  return [{ key: `floors:${key}`, reason, lineIds: idsOf(floors) }];
+}
+
+function bundledParts(
+  bundles: ReviewedLine[],
+  { key, room, lines }: RoomWork,
+): DoubledWork[] {
+  return oneOfEachService(bundles).flatMap(([code, bundle]) => {
+    const included = partsOf(code, room?.roomType);
+    const parts = included.length > 0 ? linesWithCode(lines, included) : [];
+    if (parts.length === 0) {
+      return [];
+    }
+    const labels = oneOfEachService(parts)
+      .map(([, part]) => part.label)
+      .join(', ');
+    return {
+      key: `bundled:${key}:${code}`,
+      reason: {
+        en: `“${bundle.label}” already includes: ${labels}.`,
+        fr: `«\u00a0${bundle.label}\u00a0» comprend déjà\u00a0: ${labels}.`,
+      },
+      lineIds: idsOf([bundle, ...parts]),
+    };
+  });
+}
+
+function countedWithTheHome(
+  homeLines: ReviewedLine[],
+  roomLines: ReviewedLine[],
+): DoubledWork[] {
+  const inRooms = groupBy(roomLines, line => line.serviceCode);
+  return oneOfEachService(homeLines.filter(isTakenOff)).flatMap(
+    ([code, line]) => {
+      const repeats = inRooms.get(code);
+      if (!repeats) {
+        return [];
+      }
+      return {
+        key: `repeated:home:${code}`,
+        reason: {
+          en: `“${line.label}” is counted for the whole home, and again in a room.`,
+          fr: `«\u00a0${line.label}\u00a0» figure pour tout le logement, puis à nouveau dans une pièce.`,
+        },
+        lineIds: idsOf([line, ...repeats]),
+      };
+    },
+  );
+}

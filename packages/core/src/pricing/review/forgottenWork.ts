@@ -1,0 +1,96 @@
+import type { RoomType } from '../../vocabulary';
+import { draftLine } from '../draftLine';
+import { findService } from '../priceBook';
+import type { PricingContext } from '../PricingContext';
+import { partsOf } from './bundles';
+import type { Suggestion } from './findings';
+import {
+  isWholeHome,
+  linesWithCode,
+  type ReviewedLine,
+  type RoomWork,
+} from './roomWork';
+import { BUILDING_RULES } from './rules/building';
+import type { CompanionRule } from './rules/CompanionRule';
+import { FINISH_RULES } from './rules/finishes';
+import { FITTING_RULES } from './rules/fittings';
+import { WASTE_RULE } from './rules/waste';
+
+const ROOM_RULES = [...FITTING_RULES, ...FINISH_RULES];
+
+/** One scaffold or one ventilation system serves every room. */
+const PROJECT_RULES = [...BUILDING_RULES, WASTE_RULE];
+
+export const COMPANION_RULES = [...ROOM_RULES, ...PROJECT_RULES];
+
+export function findForgottenWork(
+  rooms: RoomWork[],
+  context: PricingContext,
+): Suggestion[] {
+  const project = { key: 'project', lines: rooms.flatMap(work => work.lines) };
+  const homeWide = coveredCodes(
+    rooms.filter(isWholeHome).flatMap(work => work.lines),
+  );
+  return [
+    ...rooms.flatMap(work => applyRules(ROOM_RULES, work, homeWide, context)),
+    ...applyRules(PROJECT_RULES, project, homeWide, context),
+  ];
+}
+
+function coveredCodes(lines: ReviewedLine[], roomType?: RoomType): Set<string> {
+  const codes = new Set(lines.map(line => line.serviceCode ?? ''));
+  return new Set(
+    [...codes].flatMap(code => [code, ...partsOf(code, roomType)]),
+  );
+}
+
+function applyRules(
+  rules: CompanionRule[],
+  work: RoomWork,
+  homeWide: Set<string>,
+  context: PricingContext,
+): Suggestion[] {
+  const covered = coveredCodes(work.lines, work.room?.roomType);
+  const suggestions: Suggestion[] = [];
+  for (const rule of rules) {
+    const isCovered = [rule.suggest, ...(rule.unless ?? [])].some(
+      code => covered.has(code) || homeWide.has(code),
+    );
+    const suggestion = isCovered ? undefined : applyRule(rule, work, context);
+    if (suggestion) {
+      suggestions.push(suggestion);
+      covered.add(rule.suggest);
+    }
+  }
+  return suggestions;
+}
+
+function applyRule(
+  rule: CompanionRule,
+  { key, room, lines }: RoomWork,
+  context: PricingContext,
+): Suggestion | undefined {
+  if (rule.onlyIn && rule.onlyIn !== room?.roomType) {
+    return undefined;
+  }
+  const causes = linesWithCode(lines, rule.when);
+  const [cause] = causes;
+  const service = cause && findService(context.book, rule.suggest);
+  if (!cause || !service) {
+    return undefined;
+  }
+  return {
+    key: `forgotten:${key}:${service.code}`,
+    kind: 'forgotten',
+    reason: rule.reason,
+    room,
+    line: {
+      ...draftLine(
+        service,
+        { room, quality: cause.quality, source: 'manual' },
+        context,
+      ),
+      ...rule.quantity?.(causes),
+    },
+  };
+}
