@@ -34,10 +34,12 @@ const UNITS_OF_MEASURE: Record<Exclude<Measure, 'one'>, Unit[]> = {
   // With a depth as the factor, a floor gives a volume and a kitchen run an area.
   floor: ['m2', 'm3'],
   kitchenRun: ['m', 'm2'],
+  footprint: AREA_UNITS,
   ceiling: AREA_UNITS,
   walls: AREA_UNITS,
   wallsAndCeiling: AREA_UNITS,
   tiledWalls: AREA_UNITS,
+  wallsAboveTiles: AREA_UNITS,
   wetArea: AREA_UNITS,
   splashback: AREA_UNITS,
   outerWalls: AREA_UNITS,
