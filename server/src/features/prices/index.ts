@@ -1,2 +1,3 @@
 export { loadPriceBook } from './loadPriceBook';
+export { loadPricingContext } from './loadPricingContext';
 export { addPriceRoutes } from './routes';
