@@ -11,7 +11,7 @@ const TERM_NAMES: Record<TermName, Translated> = {
   outerWall: { en: 'outer wall', fr: 'mur extérieur' },
   storeys: { en: 'storeys', fr: 'niveaux' },
   floor: { en: 'floor area', fr: 'surface au sol' },
-  ceiling: { en: 'ceiling', fr: 'plafond' },
+  ceiling: { en: 'ceiling area', fr: 'surface de plafond' },
   footprint: { en: 'footprint', fr: 'emprise au sol' },
   slope: { en: 'slope and overhang', fr: 'pente et débords' },
   eaves: { en: 'eaves', fr: 'bas de pente' },

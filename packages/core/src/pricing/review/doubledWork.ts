@@ -1,5 +1,6 @@
 import { groupBy } from '../../collections';
 import { foldText } from '../../format';
+import type { TermName } from '../working';
 import { HOME_WIDE_BUNDLES, partsOf } from './bundles';
 import type { DoubledWork } from './findings';
 import {
@@ -9,6 +10,8 @@ import {
   type RoomWork,
 } from './roomWork';
 import { FLOOR_COVERINGS } from './rules/finishes';
+
+const UNMEASURED: TermName[] = ['once', 'typical', 'relatedWork'];
 
 export function findDoubledWork(rooms: RoomWork[]): DoubledWork[] {
   const homeLines = rooms.filter(isWholeHome).flatMap(work => work.lines);
@@ -35,12 +38,10 @@ function oneOfEachService(lines: ReviewedLine[]): [string, ReviewedLine][] {
   return [...new Map(lines.map(line => [line.serviceCode ?? '', line]))];
 }
 
-/** A typed quantity may be for part of the room. A take-off is for all of it. */
+/** A typed quantity or a share may be for part of the room. A plain take-off is for all of it. */
 function isTakenOff({ working }: ReviewedLine): boolean {
   const name = working?.terms[0]?.name;
-  return (
-    name !== undefined && !['once', 'typical', 'relatedWork'].includes(name)
-  );
+  return name !== undefined && !UNMEASURED.includes(name) && !working?.factor;
 }
 
 function repeatedLines({ key, lines }: RoomWork): DoubledWork[] {

@@ -16,12 +16,9 @@ import { FINISH_RULES } from './rules/finishes';
 import { FITTING_RULES } from './rules/fittings';
 import { WASTE_RULE } from './rules/waste';
 
-const ROOM_RULES = [...FITTING_RULES, ...FINISH_RULES];
+const ROOM_RULES = [...FITTING_RULES, ...FINISH_RULES, WASTE_RULE];
 
-/** One scaffold or one ventilation system serves every room. */
-const PROJECT_RULES = [...BUILDING_RULES, WASTE_RULE];
-
-export const COMPANION_RULES = [...ROOM_RULES, ...PROJECT_RULES];
+export const COMPANION_RULES = [...ROOM_RULES, ...BUILDING_RULES];
 
 export function findForgottenWork(
   rooms: RoomWork[],
@@ -33,7 +30,7 @@ export function findForgottenWork(
   );
   return [
     ...rooms.flatMap(work => applyRules(ROOM_RULES, work, homeWide, context)),
-    ...applyRules(PROJECT_RULES, project, homeWide, context),
+    ...applyRules(BUILDING_RULES, project, homeWide, context),
   ];
 }
 

@@ -115,11 +115,11 @@ export function suggestTopUps(
   unsettled: LineDraft[],
   context: PricingContext,
 ): Suggestion[] {
-  return CONTRACTORS.filter(
-    contractor =>
-      linesOf(contractor, lines).length > 0 &&
-      linesOf(contractor, unsettled).length === 0,
-  )
+  const isOpenToTopUp = (contractor: Contractor): boolean =>
+    linesOf(contractor, lines).length > 0 &&
+    linesOf(contractor, unsettled).length === 0 &&
+    linesWithCode(lines, [minimumCharge(contractor).code]).length === 0;
+  return CONTRACTORS.filter(isOpenToTopUp)
     .map((contractor): Suggestion => ({
       key: minimumCharge(contractor).code,
       kind: 'minimumCharge',

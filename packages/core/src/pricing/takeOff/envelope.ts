@@ -22,6 +22,10 @@ function storeys(home: Shape, site: Site): Term {
   if (site.storeys) {
     return known('storeys', site.storeys);
   }
+  if (home.hasKnownSides) {
+    const levels = Math.round(home.area / (home.length * home.width));
+    return assumed('storeys', Math.max(1, levels));
+  }
   const isOnOneLevel = isFlat(site) || home.area <= LARGEST_SINGLE_STOREY_M2;
   return assumed('storeys', isOnOneLevel ? 1 : 2);
 }

@@ -117,6 +117,14 @@ describe('a whole home', () => {
     expect(outerWalls(2)).toBeGreaterThan(1.4 * outerWalls(1));
   });
 
+  it('has as many storeys as its footprint goes into its area', () => {
+    const bungalow = { roomType: 'home', lengthM: 15, widthM: 10 } as const;
+
+    const { working } = takeOff(measuredBy('outerWalls'), bungalow);
+
+    expect(working.terms.map(term => term.name)).not.toContain('storeys');
+  });
+
   it('shares half of its walls if it is a flat', () => {
     const { working } = takeOff(measuredBy('outerWalls'), HOUSE, {
       site: { floor: 3 },

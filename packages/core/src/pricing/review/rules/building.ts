@@ -14,7 +14,22 @@ const NEW_WINDOWS = [
   'timber-french-window',
 ];
 
+/** These look at the whole project: one scaffold or ventilation system serves every room. */
 export const BUILDING_RULES: CompanionRule[] = [
+  {
+    when: [
+      'strip-bathroom',
+      'strip-kitchen',
+      'full-strip-out',
+      'remove-partition',
+      'bearing-wall-opening',
+    ],
+    suggest: 'site-setup',
+    reason: {
+      en: 'Rubble and materials go through the hall and shared areas, which need protecting.',
+      fr: 'Gravats et matériaux passent par l’entrée et les parties communes, à protéger.',
+    },
+  },
   {
     when: [
       ...FACADE_COATS,
