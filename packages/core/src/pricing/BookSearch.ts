@@ -2,6 +2,7 @@ import MiniSearch, { type SearchOptions } from 'minisearch';
 import { foldText } from '../format';
 import { TRADE_NAMES } from '../vocabulary';
 import type { PriceBook, Service } from './priceBook';
+import { TEMPLATE_CODES } from './templates/draftRoom';
 
 const FIELD_WEIGHTS = {
   label: 4,
@@ -13,27 +14,51 @@ const FIELD_WEIGHTS = {
 
 const STOP_WORDS = new Set(
   [
-    'a an and are at be by for from have i in is it like my of on or our the this to want we with would',
-    'au aux avec ce d dans de des du en est et il j je l la le les ma mes mon nous ou par pour que sur un une veux voudrais',
+    'a an and are at be by change for from have i in is it like my of on or our redo the this to want we with would',
+    'au aux avec ce changer d dans de des du en est et il j je l la le les ma mes mon nous ou par pour que refaire sur un une veux voudrais',
   ].flatMap(words => words.split(' ')),
 );
 
 const SHORTEST_WORD_WITH_TYPO = 5;
 
+function allowingTypos(count: number): SearchOptions {
+  return { fuzzy: term => term.length >= SHORTEST_WORD_WITH_TYPO && count };
+}
+
+/** A description is left out, since it also names what the service excludes. */
+const EVERY_WORD: SearchOptions = {
+  combineWith: 'AND',
+  prefix: true,
+  fields: ['label', 'keywords', 'trade', 'brands'],
+};
+
+const STRICT_TO_LOOSE: SearchOptions[] = [
+  EVERY_WORD,
+  { ...EVERY_WORD, ...allowingTypos(1) },
+  allowingTypos(1),
+  { ...EVERY_WORD, ...allowingTypos(2), fields: ['label'] },
+];
+
 /** Both languages make most plurals with a final s or x. */
-function toSearchTerm(word: string): string | null {
-  if (STOP_WORDS.has(word)) {
-    return null;
-  }
+function toSingular(word: string): string {
   return word.length > 3 ? word.replace(/[sx]$/, '') : word;
 }
 
+/** On its own, "par" is the start of "parquet" and no stop word. */
 function splitWords(text: string): string[] {
-  return foldText(text).match(/[a-z0-9]+/g) ?? [];
+  const words = foldText(text).match(/[a-z0-9]+/g) ?? [];
+  const tellingWords = words.filter(word => !STOP_WORDS.has(word));
+  return tellingWords.length > 0 ? tellingWords : words;
 }
 
-function typoAllowance(term: string): number | false {
-  return term.length >= SHORTEST_WORD_WITH_TYPO && 0.25;
+/** Whoever types "bath" most often wants an everyday one, and seldom only its removal or fitting. */
+function prominence({ code, trade, unit }: Service): number {
+  const isSideJob =
+    trade === 'stripOut' || unit === 'hour' || code.endsWith('-labour');
+  if (isSideJob) {
+    return 0.6;
+  }
+  return TEMPLATE_CODES.has(code) ? 1.5 : 1;
 }
 
 /** Finds services by their words in either language. Indexing takes a moment, so keep one for each book. */
@@ -42,8 +67,12 @@ export class BookSearch {
     fields: Object.keys(FIELD_WEIGHTS),
     storeFields: ['service'],
     tokenize: splitWords,
-    processTerm: toSearchTerm,
-    searchOptions: { boost: FIELD_WEIGHTS },
+    processTerm: toSingular,
+    searchOptions: {
+      boost: FIELD_WEIGHTS,
+      boostDocument: (_id, _term, stored) =>
+        prominence(stored?.service as Service),
+    },
   });
 
   constructor(book: PriceBook) {
@@ -60,19 +89,21 @@ export class BookSearch {
     );
   }
 
-  /** For a search box: the services with every word, best first. Typos are tried only if there are none. */
+  /** For a search box: the services with every word, or failing that the nearest ones, best first. */
   find(query: string): Service[] {
-    const everyWord: SearchOptions = { combineWith: 'AND', prefix: true };
-    const found = this.search(query, everyWord);
-    return found.length > 0
-      ? found
-      : this.search(query, { ...everyWord, fuzzy: typoAllowance });
+    for (const options of STRICT_TO_LOOSE) {
+      const found = this.search(query, options);
+      if (found.length > 0) {
+        return found;
+      }
+    }
+    return [];
   }
 
   /** For free text, such as a chat message: the services nearest to any of its words. */
   shortlist(text: string, limit: number): Service[] {
     const distinctWords = [...new Set(splitWords(text))].join(' ');
-    return this.search(distinctWords, { fuzzy: typoAllowance }).slice(0, limit);
+    return this.search(distinctWords, allowingTypos(1)).slice(0, limit);
   }
 
   private search(query: string, options: SearchOptions): Service[] {

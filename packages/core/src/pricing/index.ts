@@ -12,6 +12,7 @@ export * from './review/reviewEstimate';
 export type { ReviewedParts } from './review/roomWork';
 export * from './ruleCodes';
 export * from './site';
+export { unitOfMeasure } from './takeOff/measures';
 export * from './takeOff/takeOff';
 export {
   draftRoom,

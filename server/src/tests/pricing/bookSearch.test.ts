@@ -18,7 +18,7 @@ it.each([
 });
 
 it('finds nothing for a word that is no building work', () => {
-  expect(search.find('xylophone')).toEqual([]);
+  expect(search.find('giraffe')).toEqual([]);
 });
 
 it('shortlists each job in a sentence', () => {

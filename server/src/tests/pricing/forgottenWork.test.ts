@@ -31,6 +31,14 @@ it('sizes a suggestion like the line that calls for it, in the same room', () =>
   ]);
 });
 
+it('suggests half the skirting when half the floor is new', () => {
+  const room = { ...BEDROOM, lengthM: 4, widthM: 3 };
+
+  expect(
+    suggested('skirting-board', [aDraft('laminate-floor', room, 6)]),
+  ).toMatchObject([{ line: { quantity: 6.55 } }]);
+});
+
 it('sizes waste from what is stripped out, by the half cubic metre', () => {
   const drafts = [
     aDraft('strip-bathroom', BATHROOM),

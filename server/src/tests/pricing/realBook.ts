@@ -46,6 +46,10 @@ function accept({ line, room }: Suggestion): Proposal {
   return { ...line, id: randomUUID(), room };
 }
 
+/** Accepts every suggestion, and then those that they bring in turn. */
 export function withSuggestions(drafts: Proposal[]): Proposal[] {
-  return [...drafts, ...reviewDrafts(drafts).suggestions.map(accept)];
+  const accepted = reviewDrafts(drafts).suggestions.map(accept);
+  return accepted.length > 0
+    ? withSuggestions([...drafts, ...accepted])
+    : drafts;
 }

@@ -54,6 +54,22 @@ const BATHROOM = [
   'basin-tap',
 ];
 
+const FINISHES = [...PAINT, ...FLOOR_COVERINGS];
+const FULL_RENOVATION = [
+  ...FINISHES,
+  ...WIRING,
+  ...PIPES,
+  ...KITCHEN,
+  ...BATHROOM,
+  'full-rewire',
+  'full-replumb',
+  'replumb-by-area',
+  'fitted-kitchen',
+  'complete-bathroom',
+  'home-refresh',
+  'partial-home-renovation',
+];
+
 /** Set against the whole home, these cover their parts in every room. */
 const HOME_WIDE: Record<string, string[]> = {
   'full-strip-out': [
@@ -70,16 +86,11 @@ const HOME_WIDE: Record<string, string[]> = {
   'full-replumb': [...PIPES, 'replumb-by-area'],
   'replumb-by-area': PIPES,
   'paint-walls-ceiling': ['paint-walls', 'paint-ceiling'],
-  'home-refresh': PAINT,
-  'home-renovation': [
-    ...PAINT,
-    ...FLOOR_COVERINGS,
-    ...KITCHEN,
-    ...BATHROOM,
-    'home-refresh',
-    'fitted-kitchen',
-    'complete-bathroom',
-  ],
+  'central-heating-network': ['water-radiator', 'thermostatic-valve'],
+  'home-refresh': FINISHES,
+  'partial-home-renovation': [...FINISHES, 'home-refresh'],
+  'home-renovation': FULL_RENOVATION,
+  'heavy-home-renovation': [...FULL_RENOVATION, 'home-renovation'],
 };
 
 export const HOME_WIDE_BUNDLES = Object.keys(HOME_WIDE);
@@ -103,7 +114,13 @@ export const BUNDLES = new Map(
       'facade-crack-repair',
       'facade-painting',
     ],
-    reroof: [...PITCHED_ROOFS, 'roof-underlay'],
+    reroof: [
+      ...PITCHED_ROOFS,
+      'strip-roof',
+      'roof-underlay',
+      'roof-ridge',
+      'roof-flashing',
+    ],
   }),
 );
 

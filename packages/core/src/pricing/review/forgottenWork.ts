@@ -2,6 +2,7 @@ import type { RoomType } from '../../vocabulary';
 import { draftLine } from '../draftLine';
 import { findService } from '../priceBook';
 import type { PricingContext } from '../PricingContext';
+import { takeOff } from '../takeOff/takeOff';
 import { partsOf } from './bundles';
 import type { Suggestion } from './findings';
 import {
@@ -28,9 +29,11 @@ export function findForgottenWork(
   const homeWide = coveredCodes(
     rooms.filter(isWholeHome).flatMap(work => work.lines),
   );
+  const home = rooms.find(work => work.room?.roomType === 'home')?.room;
+  const surfaceM2 = home?.areaM2 ?? context.surfaceM2;
   return [
     ...rooms.flatMap(work => applyRules(ROOM_RULES, work, homeWide, context)),
-    ...applyRules(BUILDING_RULES, project, homeWide, context),
+    ...applyRules(BUILDING_RULES, project, homeWide, { ...context, surfaceM2 }),
   ];
 }
 
@@ -87,7 +90,9 @@ function applyRule(
         { room, quality: cause.quality, source: 'manual' },
         context,
       ),
-      ...rule.quantity?.(causes),
+      ...rule.quantity?.(causes, quantityRule =>
+        takeOff({ ...service, quantityRule }, room, context),
+      ),
     },
   };
 }

@@ -65,3 +65,7 @@ export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
   radiators: counting('radiators', countRadiators),
   waterPoints: counting('waterPoints', countWaterPoints),
 };
+
+export function unitOfMeasure(measure: Exclude<Measure, 'one'>): Unit {
+  return MEASURES[measure].unit;
+}

@@ -18,7 +18,7 @@ type Property = Pick<PricingContext, 'site' | 'surfaceM2'>;
 
 const SMALLEST_QUANTITY = 0.01;
 const WHOLE_UNITS: Unit[] = ['unit', 'lump'];
-const ENVELOPE: Measure[] = ['footprint', 'outerWalls', 'roof', 'gutters'];
+const OUTSIDE: Measure[] = ['outerWalls', 'roof', 'gutters'];
 
 /** How much of a service a room needs. With no room, it is the whole home. */
 export function takeOff(
@@ -59,20 +59,26 @@ function roomToMeasure(
   room: MeasuredRoom = { roomType: 'home' },
   surfaceM2?: number,
 ): MeasuredRoom {
-  const { roomType = 'other' } = room;
   const homeArea = surfaceM2 || undefined;
-  if (roomType === 'home') {
+  if (room.roomType === 'home') {
     // A terrace is not the size of the house.
     return trade === 'outdoor'
       ? { roomType: 'outdoor' }
       : { ...room, areaM2: givenArea(room) ?? homeArea };
   }
-  // A roof or facade filed under "Outdoors" or "Roof" is still that of the house.
-  const isOnlyAHeading =
-    roomType === 'outdoor' || (roomType === 'other' && !givenArea(room));
-  return isOnlyAHeading && ENVELOPE.includes(quantityRule.measure)
+  return isPartOfTheHouse(quantityRule.measure, room)
     ? { roomType: 'home', areaM2: homeArea }
     : room;
+}
+
+/** A roof or facade filed under "Outdoors", or under a mere heading, is still that of the house. */
+function isPartOfTheHouse(measure: Measure, room: MeasuredRoom): boolean {
+  const { roomType = 'other' } = room;
+  if (roomType === 'outdoor') {
+    return OUTSIDE.includes(measure);
+  }
+  const isOnlyAHeading = roomType === 'other' && !givenArea(room);
+  return isOnlyAHeading && [...OUTSIDE, 'footprint'].includes(measure);
 }
 
 /** A cupboard has less wall than a typical door and window would take from it. */

@@ -14,7 +14,7 @@ import type { RoomTemplate, WorkScope } from './entries';
 import { DRY_ROOM, OUTDOORS, WHOLE_HOME } from './otherRooms';
 import { BATHROOM, KITCHEN, TOILET, UTILITY_ROOM } from './wetRooms';
 
-export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
+const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
   bathroom: BATHROOM,
   kitchen: KITCHEN,
   living: DRY_ROOM,
@@ -27,6 +27,12 @@ export const ROOM_TEMPLATES: Record<RoomType, RoomTemplate> = {
   home: WHOLE_HOME,
   other: DRY_ROOM,
 };
+
+export const TEMPLATE_CODES = new Set(
+  Object.values(ROOM_TEMPLATES)
+    .flatMap(template => Object.values(template).flat())
+    .map(entry => entry.code),
+);
 
 export interface TemplateService {
   service: Service;

@@ -141,6 +141,14 @@ describe('a whole home', () => {
     ).toBe(124.8);
   });
 
+  it('does not lend its footprint to a slab outdoors', () => {
+    const terrace = { roomType: 'outdoor', areaM2: 15 } as const;
+
+    expect(
+      takeOff(measuredBy('footprint'), terrace, { surfaceM2: 96 }).quantity,
+    ).toBe(15);
+  });
+
   it('does not lend its area to a terrace', () => {
     const decking = aService({
       trade: 'outdoor',

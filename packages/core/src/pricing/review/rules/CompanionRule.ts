@@ -1,7 +1,10 @@
-import { sumAmounts } from '../../../money';
+import { roundHalfUp, sumAmounts } from '../../../money';
 import type { LineDraft } from '../../../records';
 import type { RoomType, Translated } from '../../../vocabulary';
+import type { QuantityRule } from '../../priceBook';
 import type { TakeOff } from '../../takeOff/takeOff';
+
+type MeasureRoom = (rule: QuantityRule) => TakeOff;
 
 /** Work that goes with other work. Services are named by their codes in the book. */
 export interface CompanionRule {
@@ -11,7 +14,10 @@ export interface CompanionRule {
   /** Other services that meet the same need. */
   unless?: string[];
   /** The quantity, from the lines that called for it. Failing that, the book's own rule is used. */
-  quantity?: (causes: LineDraft[]) => TakeOff | undefined;
+  quantity?: (
+    causes: LineDraft[],
+    measureRoom: MeasureRoom,
+  ) => TakeOff | undefined;
   reason: Translated;
 }
 
@@ -60,4 +66,18 @@ export function largestArea(causes: LineDraft[]): TakeOff | undefined {
     Math.max(0, ...quantitiesIn('m2', causes)),
     hasAssumedSize(causes),
   );
+}
+
+/** The room's skirting, in proportion to how much of its floor is new. */
+export function skirtingAround(
+  floors: LineDraft[],
+  measureRoom: MeasureRoom,
+): TakeOff {
+  const newFloor = sumAmounts(quantitiesIn('m2', floors));
+  const share = roundHalfUp(
+    newFloor / measureRoom({ measure: 'floor' }).quantity,
+    2,
+  );
+  const isPartial = share > 0 && share < 1;
+  return measureRoom({ measure: 'skirting', factor: isPartial ? share : 1 });
 }

@@ -1,7 +1,20 @@
 import { largestArea, sameArea, type CompanionRule } from './CompanionRule';
 
-const FACADE_COATS = ['facade-render', 'facade-painting', 'facade-repointing'];
-export const PITCHED_ROOFS = ['tile-roof', 'slate-roof'];
+const FACADE_COATS = [
+  'facade-render',
+  'lime-render',
+  'facade-painting',
+  'facade-repointing',
+];
+export const PITCHED_ROOFS = ['tile-roof', 'plain-tile-roof', 'slate-roof'];
+const METAL_ROOFS = ['zinc-roof', 'steel-roof'];
+const BOILERS = [
+  'gas-boiler',
+  'oil-boiler',
+  'pellet-boiler',
+  'log-boiler',
+  'electric-boiler',
+];
 const WET_HEAT_PUMPS = ['air-water-heat-pump', 'ground-source-heat-pump'];
 
 const NEW_WINDOWS = [
@@ -9,6 +22,8 @@ const NEW_WINDOWS = [
   'aluminium-window',
   'timber-window',
   'triple-glazed-window',
+  'composite-window',
+  'sliding-patio-door',
   'pvc-french-window',
   'aluminium-french-window',
   'timber-french-window',
@@ -35,6 +50,9 @@ export const BUILDING_RULES: CompanionRule[] = [
       ...FACADE_COATS,
       'facade-renovation',
       'timber-cladding',
+      'composite-cladding',
+      'clad-wall-insulation',
+      'facade-blasting',
       'external-wall-insulation',
     ],
     suggest: 'scaffolding',
@@ -47,7 +65,8 @@ export const BUILDING_RULES: CompanionRule[] = [
   {
     when: [
       ...PITCHED_ROOFS,
-      'zinc-roof',
+      ...METAL_ROOFS,
+      'roof-overhaul',
       'reroof',
       'sarking-insulation',
       'asbestos-roof-removal',
@@ -61,10 +80,21 @@ export const BUILDING_RULES: CompanionRule[] = [
   {
     when: FACADE_COATS,
     suggest: 'facade-cleaning',
+    unless: ['facade-blasting', 'remove-plaster'],
     quantity: largestArea,
     reason: {
       en: 'A new coat only holds on a clean wall.',
       fr: 'Un nouveau revêtement ne tient que sur un mur propre.',
+    },
+  },
+  {
+    when: [...PITCHED_ROOFS, ...METAL_ROOFS],
+    suggest: 'strip-roof',
+    unless: ['asbestos-roof-removal'],
+    quantity: sameArea,
+    reason: {
+      en: 'The new covering is priced on a bare roof.',
+      fr: 'La nouvelle couverture est chiffrée sur un toit déjà découvert.',
     },
   },
   {
@@ -77,7 +107,7 @@ export const BUILDING_RULES: CompanionRule[] = [
     },
   },
   {
-    when: [...PITCHED_ROOFS, 'zinc-roof', 'reroof'],
+    when: [...PITCHED_ROOFS, ...METAL_ROOFS, 'reroof'],
     suggest: 'zinc-gutter',
     unless: ['pvc-gutter', 'aluminium-gutter'],
     reason: {
@@ -89,6 +119,7 @@ export const BUILDING_RULES: CompanionRule[] = [
     when: [
       ...NEW_WINDOWS,
       'external-wall-insulation',
+      'clad-wall-insulation',
       'internal-wall-insulation',
     ],
     suggest: 'humidity-ventilation',
@@ -111,7 +142,7 @@ export const BUILDING_RULES: CompanionRule[] = [
     },
   },
   {
-    when: [...WET_HEAT_PUMPS, 'pellet-boiler'],
+    when: [...WET_HEAT_PUMPS, ...BOILERS],
     suggest: 'remove-boiler',
     reason: {
       en: 'The old boiler has to be drained and taken away.',
@@ -119,15 +150,16 @@ export const BUILDING_RULES: CompanionRule[] = [
     },
   },
   {
-    when: [...WET_HEAT_PUMPS, 'pellet-boiler', 'gas-boiler'],
+    when: [...WET_HEAT_PUMPS, ...BOILERS],
     suggest: 'heating-flush',
+    unless: ['central-heating-network'],
     reason: {
       en: 'Sludge in old radiators would clog a new heat pump or boiler.',
       fr: 'Les boues des anciens radiateurs encrasseraient un générateur neuf.',
     },
   },
   {
-    when: WET_HEAT_PUMPS,
+    when: [...WET_HEAT_PUMPS, 'air-air-heat-pump', 'split-air-conditioner'],
     suggest: 'appliance-circuit',
     reason: {
       en: 'A heat pump needs an electrical circuit of its own.',
@@ -135,7 +167,12 @@ export const BUILDING_RULES: CompanionRule[] = [
     },
   },
   {
-    when: ['bearing-wall-opening', 'bearing-wall-doorway'],
+    when: [
+      'bearing-wall-opening',
+      'bearing-wall-doorway',
+      'stairwell-opening',
+      'steel-beam',
+    ],
     suggest: 'structural-study',
     reason: {
       en: 'An engineer must size the beam. In a block of flats, the co-owners must also agree.',

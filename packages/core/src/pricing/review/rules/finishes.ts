@@ -1,4 +1,9 @@
-import { largestArea, sameArea, type CompanionRule } from './CompanionRule';
+import {
+  largestArea,
+  sameArea,
+  skirtingAround,
+  type CompanionRule,
+} from './CompanionRule';
 
 export const TILED_FLOORS = [
   'floor-tiling',
@@ -69,11 +74,25 @@ export const FINISH_RULES: CompanionRule[] = [
   {
     when: FLOOR_COVERINGS,
     suggest: 'floor-levelling',
-    unless: ['cement-screed', 'liquid-screed'],
+    unless: ['cement-screed', 'liquid-screed', 'dry-screed', 'subfloor-boards'],
     quantity: sameArea,
     reason: {
       en: 'A new floor needs a flat base, and an old one rarely is.',
       fr: 'Un sol neuf demande un support plan, ce qui est rare en rénovation.',
+    },
+  },
+  {
+    when: [
+      'wet-underfloor-heating',
+      'electric-underfloor-heating',
+      'under-screed-insulation',
+    ],
+    suggest: 'liquid-screed',
+    unless: ['cement-screed', 'dry-screed'],
+    quantity: largestArea,
+    reason: {
+      en: 'Heating or insulation laid on a floor needs a screed over it.',
+      fr: 'Un plancher chauffant ou un isolant de sol doit recevoir une chape.',
     },
   },
   {
@@ -89,6 +108,7 @@ export const FINISH_RULES: CompanionRule[] = [
     when: BOARD_FLOORS,
     suggest: 'skirting-board',
     unless: ['skirting-labour', 'tile-skirting'],
+    quantity: skirtingAround,
     reason: {
       en: 'Boards need a gap along the walls, which new skirting covers.',
       fr: 'Les lames demandent un jeu le long des murs, que couvrent des plinthes neuves.',

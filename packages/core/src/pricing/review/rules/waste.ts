@@ -17,6 +17,8 @@ const WASTE_M3 = new Map([
   ['remove-masonry-wall', 0.3],
   ['remove-ceiling', 0.05],
   ['remove-plaster', 0.03],
+  ['break-up-slab', 0.2],
+  ['strip-roof', 0.06],
   ['remove-bath', 0.7],
   ['remove-shower', 0.5],
   ['remove-toilet', 0.2],
