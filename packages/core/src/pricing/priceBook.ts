@@ -4,6 +4,8 @@ import { tradeSchema, translatedTextSchema, unitSchema } from '../vocabulary';
 
 export const measureSchema = z.enum([
   'floor',
+  'roomFloor',
+  'bathroomFloor',
   'ceiling',
   'walls',
   'wallsAndCeiling',
@@ -16,6 +18,7 @@ export const measureSchema = z.enum([
   'roof',
   'skirting',
   'perimeter',
+  'outerPerimeter',
   'kitchenRun',
   'gutters',
   'doors',

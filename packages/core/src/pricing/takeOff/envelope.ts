@@ -2,7 +2,7 @@ import type { Site } from '../site';
 import type { Term } from '../working';
 import { lessDoors, lessWindows } from './openings';
 import { perimeterOf, shapeOf, type Shape } from './shape';
-import { flatArea, heightTerm } from './surfaces';
+import { flatArea, heightTerm, perimeter } from './surfaces';
 import { assumed, known, times } from './terms';
 
 const LARGEST_SINGLE_STOREY_M2 = 110;
@@ -62,6 +62,12 @@ export function gutters(shape: Shape, site: Site): Term[] {
   return [assumed('length', length, 'm'), times(assumed('eaves', 2))];
 }
 
+export function outerPerimeter(shape: Shape, site: Site): Term[] {
+  return shape.roomType === 'home'
+    ? [assumed('outerWall', perimeterOf(groundFloor(shape, site)), 'm')]
+    : perimeter(shape);
+}
+
 export function outerWalls(shape: Shape, site: Site): Term[] {
   if (shape.roomType !== 'home') {
     return wallWithWindows(shape.length, shape);
@@ -71,7 +77,7 @@ export function outerWalls(shape: Shape, site: Site): Term[] {
   }
   const levels = storeys(shape, site);
   return [
-    assumed('outerWall', perimeterOf(groundFloor(shape, site)), 'm'),
+    ...outerPerimeter(shape, site),
     times(assumed('height', shape.height + FLOOR_THICKNESS_M, 'm')),
     ...(levels.value > 1 ? [times(levels)] : []),
     lessDoors(1),

@@ -10,18 +10,26 @@ import {
   countWaterPoints,
   countWindows,
 } from './counts';
-import { footprint, gutters, outerWalls, roof } from './envelope';
+import {
+  footprint,
+  gutters,
+  outerPerimeter,
+  outerWalls,
+  roof,
+} from './envelope';
 import { sumOverRooms } from './layout';
 import type { Shape } from './shape';
 import {
   flatArea,
   perimeter,
+  roomFloor,
   skirting,
   walls,
   wallsAndCeiling,
 } from './surfaces';
 import { assumed } from './terms';
 import {
+  bathroomFloor,
   kitchenRun,
   splashback,
   tiledWalls,
@@ -44,6 +52,8 @@ function counting(name: TermName, count: (room: Shape) => number): Method {
 
 export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
   floor: { unit: 'm2', termsFor: shape => flatArea('floor', shape) },
+  roomFloor: { unit: 'm2', termsFor: roomFloor },
+  bathroomFloor: { unit: 'm2', termsFor: bathroomFloor },
   ceiling: { unit: 'm2', termsFor: shape => flatArea('ceiling', shape) },
   walls: { unit: 'm2', termsFor: walls },
   wallsAndCeiling: { unit: 'm2', termsFor: wallsAndCeiling },
@@ -56,6 +66,7 @@ export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
   roof: { unit: 'm2', termsFor: roof },
   skirting: { unit: 'm', termsFor: skirting },
   perimeter: { unit: 'm', termsFor: perimeter },
+  outerPerimeter: { unit: 'm', termsFor: outerPerimeter },
   kitchenRun: { unit: 'm', termsFor: kitchenRun },
   gutters: { unit: 'm', termsFor: gutters },
   doors: counting('doorCount', countDoors),

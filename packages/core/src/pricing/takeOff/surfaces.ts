@@ -10,6 +10,8 @@ import {
 import { perimeterOf, type Shape } from './shape';
 import { assumed, known, plus, times } from './terms';
 
+const ADDED_ROOM_M2 = 20;
+
 function areaTerm(name: 'floor' | 'ceiling', shape: Shape): Term {
   return shape.isAreaKnown
     ? known(name, shape.area, 'm2')
@@ -30,6 +32,13 @@ export function flatArea(name: 'floor' | 'ceiling', shape: Shape): Term[] {
   ];
   const isRectangle = workOut({ terms: sides }) === roundHalfUp(shape.area, 2);
   return shape.hasKnownSides && isRectangle ? sides : [areaTerm(name, shape)];
+}
+
+/** For work that makes one room, such as an extension, and is never the size of the whole home. */
+export function roomFloor(shape: Shape): Term[] {
+  return shape.roomType === 'home'
+    ? [assumed('typical', ADDED_ROOM_M2, 'm2')]
+    : flatArea('floor', shape);
 }
 
 export function perimeter(shape: Shape): Term[] {

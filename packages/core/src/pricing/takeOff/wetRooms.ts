@@ -70,12 +70,18 @@ export function wallsAboveTiles(shape: Shape): Term[] {
   return [...tiledPerimeter(shape), times(assumed('height', height, 'm'))];
 }
 
-export function wetArea(shape: Shape): Term[] {
+export function bathroomFloor(shape: Shape): Term[] {
+  if (shape.roomType !== 'home') {
+    return flatArea('floor', shape);
+  }
   const area = sumOverRoomsOfType(shape, 'bathroom', room => room.area);
-  const floor =
-    shape.roomType === 'home'
-      ? [assumed('bathrooms', area, 'm2')]
-      : flatArea('floor', shape);
+  return [assumed('bathrooms', area, 'm2')];
+}
+
+export function wetArea(shape: Shape): Term[] {
   const showerWalls = countBathrooms(shape) * SHOWER_WALLS_M2;
-  return [...floor, plus(assumed('showerWalls', showerWalls, 'm2'))];
+  return [
+    ...bathroomFloor(shape),
+    plus(assumed('showerWalls', showerWalls, 'm2')),
+  ];
 }

@@ -1,5 +1,5 @@
 import type { MyPrice } from '../../records';
-import type { Service } from '../priceBook';
+import type { Measure, Service } from '../priceBook';
 import type { PricingContext } from '../PricingContext';
 
 export function aService(fields: Partial<Service> = {}): Service {
@@ -16,6 +16,10 @@ export function aService(fields: Partial<Service> = {}): Service {
     quantityRule: { measure: 'tiledWalls' },
     ...fields,
   };
+}
+
+export function measuredBy(measure: Measure): Service {
+  return aService({ quantityRule: { measure } });
 }
 
 export function aBook(services: Service[] = []) {
