@@ -1,9 +1,8 @@
 import {
   QUALITIES,
   serviceSchema,
-  type Measure,
+  unitOfMeasure,
   type Service,
-  type Unit,
 } from '@aplomb/core';
 import { z } from 'zod';
 
@@ -26,35 +25,6 @@ export const editionSchema = z
     },
   );
 
-const AREA_UNITS: Unit[] = ['m2'];
-const LENGTH_UNITS: Unit[] = ['m'];
-const COUNT_UNITS: Unit[] = ['unit'];
-
-const UNITS_OF_MEASURE: Record<Exclude<Measure, 'one'>, Unit[]> = {
-  // With a depth as the factor, a floor gives a volume and a kitchen run an area.
-  floor: ['m2', 'm3'],
-  kitchenRun: ['m', 'm2'],
-  footprint: AREA_UNITS,
-  ceiling: AREA_UNITS,
-  walls: AREA_UNITS,
-  wallsAndCeiling: AREA_UNITS,
-  tiledWalls: AREA_UNITS,
-  wallsAboveTiles: AREA_UNITS,
-  wetArea: AREA_UNITS,
-  splashback: AREA_UNITS,
-  outerWalls: AREA_UNITS,
-  roof: AREA_UNITS,
-  skirting: LENGTH_UNITS,
-  perimeter: LENGTH_UNITS,
-  gutters: LENGTH_UNITS,
-  doors: COUNT_UNITS,
-  windows: COUNT_UNITS,
-  sockets: COUNT_UNITS,
-  lights: COUNT_UNITS,
-  radiators: COUNT_UNITS,
-  waterPoints: COUNT_UNITS,
-};
-
 function hasRisingPrices(service: Service): boolean {
   return (
     service.unitPriceLow > 0 &&
@@ -63,9 +33,12 @@ function hasRisingPrices(service: Service): boolean {
   );
 }
 
-function hasUnitOfItsMeasure({ unit, quantityRule }: Service): boolean {
-  const { measure } = quantityRule;
-  return measure === 'one' || UNITS_OF_MEASURE[measure].includes(unit);
+/** A factor may change the unit, as a depth turns a floor area into a volume. */
+function hasUnitOfItsRule({ unit, quantityRule }: Service): boolean {
+  const { measure, factor } = quantityRule;
+  return (
+    measure === 'one' || factor !== undefined || unit === unitOfMeasure(measure)
+  );
 }
 
 function hasAllBrandsOrNone({ brands }: Service): boolean {
@@ -75,7 +48,7 @@ function hasAllBrandsOrNone({ brands }: Service): boolean {
 export const bookServiceSchema = z
   .strictObject(serviceSchema.shape)
   .refine(hasRisingPrices, 'prices must satisfy 0 < low ≤ mid ≤ high')
-  .refine(hasUnitOfItsMeasure, 'the unit does not fit the quantity rule')
+  .refine(hasUnitOfItsRule, 'the unit does not fit the quantity rule')
   .refine(hasAllBrandsOrNone, 'name a brand for all three levels, or none');
 
 /** Only the codes are read at first, so that a fault can name its service. */

@@ -54,6 +54,7 @@ describe('the shipped price book', () => {
     ['carrelage', 'floor-tiling'],
     ['peinture', 'paint-walls'],
     ['parquet', 'engineered-wood-floor'],
+    ['toilettes', 'toilet'],
     ['loo', 'toilet'],
     ['fuse box', 'consumer-unit'],
     ['double glazing', 'pvc-window'],
