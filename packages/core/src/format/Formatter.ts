@@ -87,6 +87,11 @@ export class Formatter {
     return figure + NO_BREAK_SPACE + (plural ?? this.unit(unit));
   }
 
+  /** A surface that is empty or 0 is not known, and is not shown. */
+  surface(storedM2: number | undefined): string | undefined {
+    return storedM2 ? this.quantity(storedM2, 'm2') : undefined;
+  }
+
   /** €80.00, for one of the unit that the user sees. */
   unitPrice(stored: number, unit: Unit): string {
     return this.rates.format(this.convert.shownPrice(stored, unit));
