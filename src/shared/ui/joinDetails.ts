@@ -1,0 +1,4 @@
+/** "Lyon · 50 m²", without the parts that are missing. */
+export function joinDetails(...details: (string | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
