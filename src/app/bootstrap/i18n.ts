@@ -1,0 +1,69 @@
+// Hermes has no Intl.PluralRules, without which French plurals are wrong.
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@aplomb/core';
+import { createInstance, type i18n } from 'i18next';
+import type { InjectionToken } from 'tsyringe';
+import { assistantStrings } from '../../features/assistant';
+import { authStrings } from '../../features/auth';
+import { estimateStrings } from '../../features/estimate';
+import { projectsStrings } from '../../features/projects';
+import { settingsStrings } from '../../features/settings';
+import { commonStrings } from '../../shared/ui/locales/common';
+import { errorStrings } from '../../shared/ui/locales/errors';
+import { validationStrings } from '../../shared/ui/locales/validation';
+
+const STRINGS = {
+  common: commonStrings,
+  errors: errorStrings,
+  validation: validationStrings,
+  assistant: assistantStrings,
+  auth: authStrings,
+  estimate: estimateStrings,
+  projects: projectsStrings,
+  settings: settingsStrings,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {
+      translation: {
+        [Section in keyof typeof STRINGS]: (typeof STRINGS)[Section]['en'];
+      };
+    };
+  }
+}
+
+export const I18N: InjectionToken<i18n> = Symbol('i18n');
+
+function stringsIn(language: Language): object {
+  return Object.fromEntries(
+    Object.entries(STRINGS).map(([section, strings]) => [
+      section,
+      strings[language],
+    ]),
+  );
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    initAsync: false,
+    resources: Object.fromEntries(
+      LANGUAGES.map(language => [
+        language,
+        { translation: stringsIn(language) },
+      ]),
+    ),
+    // Strings end up in <Text>, never in HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+export function languageOf(locale: string): Language {
+  return (
+    LANGUAGES.find(language => locale.toLowerCase().startsWith(language)) ??
+    'en'
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  AcceptProposalsUseCase,
+  ChatApi,
+  FetchReplyUseCase,
+  FinishEstimateUseCase,
+  PostMessageUseCase,
+  ReconsiderProposalUseCase,
+  RejectProposalUseCase,
+} from '../../../features/assistant';
+import { RECORDS, SYNCHRONIZER } from '../../../shared/application/tokens';
+import { ApiClient } from '../../../shared/infrastructure/api/ApiClient';
+import type { Provide } from '../Provide';
+
+export function provideAssistant(provide: Provide): void {
+  provide(PostMessageUseCase, get => new PostMessageUseCase(get(RECORDS)));
+  provide(
+    FetchReplyUseCase,
+    get =>
+      new FetchReplyUseCase(
+        get(RECORDS),
+        get(SYNCHRONIZER),
+        new ChatApi(get(ApiClient)),
+      ),
+  );
+  provide(
+    AcceptProposalsUseCase,
+    get => new AcceptProposalsUseCase(get(RECORDS)),
+  );
+  provide(
+    RejectProposalUseCase,
+    get => new RejectProposalUseCase(get(RECORDS)),
+  );
+  provide(
+    ReconsiderProposalUseCase,
+    get => new ReconsiderProposalUseCase(get(RECORDS)),
+  );
+  provide(
+    FinishEstimateUseCase,
+    get => new FinishEstimateUseCase(get(RECORDS)),
+  );
+}

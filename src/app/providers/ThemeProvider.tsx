@@ -1,0 +1,28 @@
+import { colorScheme } from 'nativewind';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { PREFERENCES } from '../../shared/application/tokens';
+import { useObserved, useService } from '../../shared/ui';
+import { SchemeContext } from '../../shared/ui/theme/theme';
+import { ThemeRoot } from '../../shared/ui/theme/ThemeRoot';
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const appearance = useObserved(
+    useService(PREFERENCES),
+    preferences => preferences.appearance,
+  );
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  // Makes the keyboard and the system's pickers follow the choice too.
+  useEffect(() => colorScheme.set(appearance), [appearance]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ThemeRoot>{children}</ThemeRoot>
+    </SchemeContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ChatReply, ChatRequest } from '@aplomb/core';
+
+export interface ChatGateway {
+  reply(request: ChatRequest): Promise<ChatReply>;
+}

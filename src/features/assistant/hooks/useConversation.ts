@@ -1,0 +1,77 @@
+import {
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  cacheKeys,
+  SHOWN_INLINE,
+  useFormatter,
+  useService,
+  type ChatSeed,
+} from '../../../shared/ui';
+import { FetchReplyUseCase } from '../application/FetchReplyUseCase';
+import {
+  PostMessageUseCase,
+  type OutgoingMessage,
+} from '../application/PostMessageUseCase';
+
+interface Turn {
+  /** Absent on Retry. */
+  message?: OutgoingMessage;
+  onPosted?: () => void;
+}
+
+export interface Conversation {
+  /** Also true on coming back to a thread whose reply is still on its way. */
+  isWaiting: boolean;
+  error: unknown;
+  /** Calls `onPosted` once the message is safely stored. */
+  send: (text: string, onPosted?: () => void) => void;
+  retry: () => void;
+}
+
+export function useConversation(
+  projectId: string,
+  seed?: ChatSeed,
+): Conversation {
+  const { language } = useFormatter();
+  const queries = useQueryClient();
+  const postMessage = useService(PostMessageUseCase);
+  const fetchReply = useService(FetchReplyUseCase);
+  const mutationKey = cacheKeys.assistantReply(projectId);
+
+  const { mutate, error } = useMutation({
+    mutationKey,
+    scope: { id: mutationKey.join() },
+    meta: SHOWN_INLINE,
+    mutationFn: async ({ message, onPosted }: Turn) => {
+      if (message) {
+        await postMessage.execute(projectId, message);
+        onPosted?.();
+      }
+      await fetchReply.execute(projectId, language);
+    },
+  });
+
+  useEffect(() => {
+    if (seed) {
+      mutate({ message: seed });
+    }
+  }, [seed, mutate]);
+
+  function takeTurn(turn: Turn): void {
+    // A double tap lands before the button has rendered as disabled.
+    if (queries.isMutating({ mutationKey }) === 0) {
+      mutate(turn);
+    }
+  }
+
+  return {
+    isWaiting: useIsMutating({ mutationKey }) > 0,
+    error,
+    send: (text, onPosted) => takeTurn({ message: { text }, onPosted }),
+    retry: () => takeTurn({}),
+  };
+}

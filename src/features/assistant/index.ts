@@ -1,0 +1,10 @@
+export { AcceptProposalsUseCase } from './application/AcceptProposalsUseCase';
+export { FetchReplyUseCase } from './application/FetchReplyUseCase';
+export { FinishEstimateUseCase } from './application/FinishEstimateUseCase';
+export { PostMessageUseCase } from './application/PostMessageUseCase';
+export { ReconsiderProposalUseCase } from './application/ReconsiderProposalUseCase';
+export { RejectProposalUseCase } from './application/RejectProposalUseCase';
+export { AssistantRow } from './components/AssistantRow';
+export { ChatApi } from './infrastructure/ChatApi';
+export { assistantStrings } from './locales/strings';
+export { AssistantScreen } from './screens/AssistantScreen';

@@ -1,0 +1,6 @@
+import type { Session, SignInRequest, SignUpRequest } from '@aplomb/core';
+
+export interface AuthGateway {
+  signIn(request: SignInRequest): Promise<Session>;
+  signUp(request: SignUpRequest): Promise<Session>;
+}

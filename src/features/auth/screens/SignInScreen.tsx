@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  ErrorNotice,
+  FormField,
+  Logo,
+  Notice,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '../../../shared/ui';
+import { useEmailInput, usePasswordInput } from '../hooks/useCredentialInputs';
+import { useSignInScreen } from '../hooks/useSignInScreen';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, hasSessionExpired, submit, openSignUp } = useSignInScreen();
+  const emailInput = useEmailInput();
+  const passwordInput = usePasswordInput('current-password');
+  return (
+    <Screen>
+      <ScreenScroll>
+        <View className="w-full max-w-md gap-4 self-center pt-16">
+          <Logo />
+          <View className="mb-3 gap-1">
+            <Text role="heading" size="3xl" weight="bold">
+              Aplomb
+            </Text>
+            <Text tone="muted">{t('auth.tagline')}</Text>
+          </View>
+          {hasSessionExpired && <Notice message={t('auth.sessionExpired')} />}
+          <FormField
+            control={form.control}
+            name="email"
+            {...emailInput}
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <FormField
+            control={form.control}
+            name="password"
+            {...passwordInput}
+            onSubmitEditing={submit}
+          />
+          <ErrorNotice error={form.submitError} />
+          <Button
+            label={t('auth.signIn')}
+            isBusy={form.isSubmitting}
+            onPress={submit}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.createAccount')}
+            onPress={openSignUp}
+          />
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { USER_ROLES } from '@aplomb/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  BackHeader,
+  Button,
+  ErrorNotice,
+  FormField,
+  Screen,
+  ScreenScroll,
+  Segmented,
+  Text,
+} from '../../../shared/ui';
+import { useEmailInput, usePasswordInput } from '../hooks/useCredentialInputs';
+import { useSignUpScreen } from '../hooks/useSignUpScreen';
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, role, chooseRole, submit } = useSignUpScreen();
+  const emailInput = useEmailInput();
+  const passwordInput = usePasswordInput('new-password');
+  const roles = USER_ROLES.map(value => ({
+    value,
+    label: t(`auth.roles.${value}`),
+  }));
+  return (
+    <Screen header={<BackHeader title={t('auth.createAccount')} />}>
+      <ScreenScroll>
+        <View className="w-full max-w-md gap-4 self-center">
+          <FormField
+            control={form.control}
+            name="displayName"
+            label={t('auth.name')}
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('email')}
+          />
+          <FormField
+            control={form.control}
+            name="email"
+            {...emailInput}
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <FormField
+            control={form.control}
+            name="password"
+            {...passwordInput}
+            onSubmitEditing={submit}
+          />
+          <View className="gap-1.5">
+            <Text size="sm" weight="medium">
+              {t('auth.role')}
+            </Text>
+            <Segmented
+              label={t('auth.role')}
+              choices={roles}
+              selected={role}
+              onSelect={chooseRole}
+            />
+          </View>
+          <ErrorNotice error={form.submitError} />
+          <Button
+            label={t('auth.signUp')}
+            isBusy={form.isSubmitting}
+            onPress={submit}
+          />
+        </View>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { CONTINGENCY_RATE, type EstimateTotals } from '@aplomb/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Amount, Text, useFormatter } from '../../../shared/ui';
+
+interface TotalRowProps {
+  label: string;
+  figure?: string;
+  isMain?: boolean;
+}
+
+export function TotalRow({
+  label,
+  figure,
+  isMain = false,
+}: TotalRowProps): ReactElement {
+  const tone = isMain ? 'default' : 'muted';
+  return (
+    <View
+      accessible
+      aria-label={figure ? `${label}, ${figure}` : label}
+      className="flex-row flex-wrap items-center justify-between gap-x-3"
+    >
+      <Text
+        size={isMain ? 'base' : 'sm'}
+        weight={isMain ? 'semibold' : 'regular'}
+        tone={tone}
+      >
+        {label}
+      </Text>
+      {figure ? (
+        <Amount
+          size={isMain ? '2xl' : 'sm'}
+          weight={isMain ? 'bold' : 'regular'}
+          tone={tone}
+        >
+          {figure}
+        </Amount>
+      ) : null}
+    </View>
+  );
+}
+
+export function TotalsTable({
+  totals,
+}: {
+  totals: EstimateTotals;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { subtotal, contingency, total, pricePerM2 } = totals;
+  return (
+    <View className="gap-0.5">
+      <TotalRow
+        label={t('estimate.subtotal')}
+        figure={format.money(subtotal)}
+      />
+      <TotalRow
+        label={t('estimate.contingency', {
+          rate: format.percent(CONTINGENCY_RATE),
+        })}
+        figure={format.money(contingency)}
+      />
+      <TotalRow
+        isMain
+        label={t('estimate.total')}
+        figure={format.money(total)}
+      />
+      <TotalRow
+        label={t('estimate.notAQuote')}
+        figure={
+          pricePerM2 === undefined
+            ? undefined
+            : format.pricePerUnit(pricePerM2, 'm2')
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+const en = {
+  title: 'Estimate',
+  add: 'Add to the estimate',
+  newLine: 'New line',
+  editLine: 'Edit line',
+  lineDeleted: '“{{label}}” deleted',
+  empty: {
+    title: 'No lines yet',
+    message: 'Add work yourself, or describe it to the assistant.',
+    action: 'Add work',
+  },
+  groupings: { zone: 'By zone', trade: 'By trade' },
+  subtotal: 'Subtotal',
+  contingency: 'Contingency ({{rate}})',
+  total: 'Total excl. VAT',
+  notAQuote: 'Estimate, not a quote',
+  brand: '{{brand}} or equivalent',
+  aiPrice: 'AI price',
+  review: 'To review',
+  pricesOutOfOrder:
+    'Review these prices: they should rise from economy to premium.',
+  leftToPrice_one: '{{count}} item is left to price, and is not in the total.',
+  leftToPrice_other:
+    '{{count}} items are left to price, and are not in the total.',
+  setQuality: {
+    title: 'Set every line to {{quality}}?',
+    message:
+      'Prices and brands follow, and the total becomes {{total}} excl. VAT.',
+    confirm: 'Set every line',
+  },
+  form: {
+    label: 'Label',
+    description: 'Description',
+    quantity: 'Quantity',
+    unit: 'Unit',
+    quality: 'Quality',
+    price: '{{quality}} price',
+    brand: 'Brand',
+    zone: 'Zone',
+    package: 'Package',
+    newZone: 'New zone',
+    zoneName: 'Name of the zone',
+    lineTotal: 'Line total',
+  },
+};
+
+const fr: typeof en = {
+  title: 'Estimation',
+  add: 'Ajouter à l’estimation',
+  newLine: 'Nouvelle ligne',
+  editLine: 'Modifier la ligne',
+  lineDeleted: 'Ligne « {{label}} » supprimée',
+  empty: {
+    title: 'Aucune ligne',
+    message: 'Ajoutez des travaux vous-même, ou décrivez-les à l’assistant.',
+    action: 'Ajouter des travaux',
+  },
+  groupings: { zone: 'Par zone', trade: 'Par métier' },
+  subtotal: 'Sous-total',
+  contingency: 'Imprévus ({{rate}})',
+  total: 'Total HT',
+  notAQuote: 'Estimation, pas un devis',
+  brand: '{{brand}} ou équivalent',
+  aiPrice: 'Prix IA',
+  review: 'À vérifier',
+  pricesOutOfOrder:
+    'Vérifiez ces prix : ils devraient croître de la gamme éco à la gamme premium.',
+  leftToPrice_one:
+    '{{count}} poste reste à chiffrer et n’est pas dans le total.',
+  leftToPrice_other:
+    '{{count}} postes restent à chiffrer et ne sont pas dans le total.',
+  setQuality: {
+    title: 'Tout passer en {{quality}} ?',
+    message:
+      'Les prix et les marques suivent, et le total passe à {{total}} HT.',
+    confirm: 'Tout modifier',
+  },
+  form: {
+    label: 'Désignation',
+    description: 'Description',
+    quantity: 'Quantité',
+    unit: 'Unité',
+    quality: 'Gamme',
+    price: 'Prix {{quality}}',
+    brand: 'Marque',
+    zone: 'Zone',
+    package: 'Lot',
+    newZone: 'Nouvelle zone',
+    zoneName: 'Nom de la zone',
+    lineTotal: 'Total de la ligne',
+  },
+};
+
+export const estimateStrings = { en, fr };

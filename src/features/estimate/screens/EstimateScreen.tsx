@@ -1,0 +1,87 @@
+import { QUALITY_NAMES } from '@aplomb/core';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import {
+  BackHeader,
+  Button,
+  ConfirmSheet,
+  CONTENT_COLUMN,
+  EmptyState,
+  IconButton,
+  joinDetails,
+  Screen,
+  useFormatter,
+} from '../../../shared/ui';
+import { EstimateListRow } from '../components/EstimateListRow';
+import { EstimateSummary } from '../components/EstimateSummary';
+import { LineSheet } from '../components/LineSheet';
+import { TotalsTable } from '../components/TotalsTable';
+import { useEstimateScreen } from '../hooks/useEstimateScreen';
+
+export function EstimateScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const estimate = useEstimateScreen();
+  const { project, sheet } = estimate;
+  const header = (
+    <BackHeader
+      title={t('estimate.title')}
+      subtitle={joinDetails(project.name, format.surface(project.surfaceM2))}
+      action={
+        <IconButton
+          icon={Plus}
+          label={t('estimate.add')}
+          onPress={estimate.addLine}
+        />
+      }
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={Calculator}
+      title={t('estimate.empty.title')}
+      message={t('estimate.empty.message')}
+    >
+      <Button
+        icon={Plus}
+        label={t('estimate.empty.action')}
+        onPress={estimate.addLine}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen header={header} footer={<TotalsTable totals={estimate.totals} />}>
+      <FlatList
+        {...estimate.refresh}
+        data={estimate.rows}
+        renderItem={({ item }) => (
+          <EstimateListRow row={item} onPressLine={estimate.editLine} />
+        )}
+        ListHeaderComponent={<EstimateSummary estimate={estimate} />}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`${CONTENT_COLUMN} grow pb-6`}
+      />
+      {sheet?.kind === 'line' && (
+        <LineSheet line={sheet.line} onClose={estimate.closeSheet} />
+      )}
+      {sheet?.kind === 'quality' && (
+        <ConfirmSheet
+          title={t('estimate.setQuality.title', {
+            quality: QUALITY_NAMES[sheet.quality][format.language],
+          })}
+          message={t('estimate.setQuality.message', {
+            total: format.money(estimate.totalAt(sheet.quality)),
+          })}
+          confirmLabel={t('estimate.setQuality.confirm')}
+          onConfirm={() => estimate.setQuality(sheet.quality)}
+          onClose={estimate.closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow, FormField, useFormatter } from '../../../shared/ui';
+import type { ProjectForm } from '../hooks/useProjectForm';
+import { PlaceHint } from './PlaceHint';
+
+export function ProjectFormFields({
+  form,
+}: {
+  form: ProjectForm;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('projects.form.name')}
+        placeholder={t('projects.form.nameExample')}
+        isRequired
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
+      <FieldRow>
+        <FormField
+          control={form.control}
+          name="city"
+          label={t('projects.form.city')}
+          autoComplete="postal-address-locality"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('surfaceM2')}
+        />
+        <FormField
+          control={form.control}
+          name="surfaceM2"
+          label={t('projects.form.surface')}
+          suffix={format.unit('m2')}
+          inputMode="decimal"
+        />
+      </FieldRow>
+      <PlaceHint typedPlace={form.watch('city')} />
+    </>
+  );
+}

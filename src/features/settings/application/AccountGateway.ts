@@ -1,0 +1,3 @@
+export interface AccountGateway {
+  signOut(): Promise<void>;
+}
