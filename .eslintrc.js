@@ -56,7 +56,7 @@ module.exports = {
       },
     },
     {
-      files: ['*.mjs', '*.mts'],
+      files: ['*.cjs', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
     },

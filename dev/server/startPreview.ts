@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { createServer, type ViteDevServer } from 'vite';
+
+export const VITE_CONFIG = fileURLToPath(
+  new URL('../preview/vite.config.mjs', import.meta.url),
+);
+
+/** Serves the app in a browser, and passes its calls on to the server. */
+export async function startPreview(
+  apiUrl: string,
+  port: number,
+): Promise<ViteDevServer> {
+  const preview = await createServer({
+    configFile: VITE_CONFIG,
+    server: {
+      host: '127.0.0.1',
+      port,
+      proxy: {
+        '/api/': { target: apiUrl, rewrite: path => path.replace('/api', '') },
+      },
+    },
+  });
+  return preview.listen();
+}

@@ -1,0 +1,24 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'lucide-react-native',
+  'nativewind',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['src', 'test/acceptance'],
+  testMatch: ['**/*.test.ts?(x)'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(.*/node_modules/)?(${ESM_PACKAGES.join('|')})/)`,
+  ],
+  globalSetup: './test/support/app/startServerProcess.cjs',
+  globalTeardown: './test/support/app/stopServerProcess.cjs',
+  setupFilesAfterEnv: ['./test/support/app/configure.ts'],
+  testTimeout: 90_000,
+  maxWorkers: '50%',
+};
