@@ -14,6 +14,13 @@ import { provideAssistant } from './services/assistant';
 import { provideEstimate } from './services/estimate';
 import { provideProjects } from './services/projects';
 import { provideRecords } from './services/records';
+import { providePrices } from './services/prices';
+import { provideExport } from './services/export';
+import { provideCertificate } from './services/certificate';
+import { provideVisualize } from './services/visualize';
+import { providePlans } from './services/plans';
+import { provideOffers } from './services/offers';
+import { provideFiles } from './services/files';
 import { provideSettings } from './services/settings';
 
 export function provideAccountServices(
@@ -38,6 +45,13 @@ export function provideAccountServices(
   provideProjects(provide);
   provideEstimate(provide);
   provideAssistant(provide);
+  providePrices(provide);
+  provideExport(provide);
+  provideCertificate(provide);
+  provideVisualize(provide);
+  providePlans(provide);
+  provideOffers(provide);
+  provideFiles(provide);
   provideSettings(provide);
 }
 

@@ -7,7 +7,15 @@ import { assistantStrings } from '../../features/assistant';
 import { authStrings } from '../../features/auth';
 import { estimateStrings } from '../../features/estimate';
 import { projectsStrings } from '../../features/projects';
+import { pricesStrings } from '../../features/prices';
+import { exportStrings } from '../../features/export';
+import { certificateStrings } from '../../features/certificate';
+import { visualizeStrings } from '../../features/visualize';
+import { plansStrings } from '../../features/plans';
+import { offersStrings } from '../../features/offers';
+import { syncStrings } from '../../features/sync';
 import { settingsStrings } from '../../features/settings';
+import { fileStrings } from '../../shared/ui/files/strings';
 import { commonStrings } from '../../shared/ui/locales/common';
 import { errorStrings } from '../../shared/ui/locales/errors';
 import { validationStrings } from '../../shared/ui/locales/validation';
@@ -15,11 +23,19 @@ import { validationStrings } from '../../shared/ui/locales/validation';
 const STRINGS = {
   common: commonStrings,
   errors: errorStrings,
+  files: fileStrings,
   validation: validationStrings,
   assistant: assistantStrings,
   auth: authStrings,
   estimate: estimateStrings,
   projects: projectsStrings,
+  prices: pricesStrings,
+  export: exportStrings,
+  certificate: certificateStrings,
+  visualize: visualizeStrings,
+  plans: plansStrings,
+  offers: offersStrings,
+  sync: syncStrings,
   settings: settingsStrings,
 };
 

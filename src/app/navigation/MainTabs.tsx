@@ -3,10 +3,12 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PricesScreen } from '../../features/prices';
 import { ProjectsScreen } from '../../features/projects';
 import { SettingsScreen } from '../../features/settings';
 import { usePalette } from '../../shared/ui';
@@ -42,6 +44,11 @@ export function MainTabs(): ReactElement {
         name="Projects"
         component={ProjectsScreen}
         options={tab(t('projects.title'), House)}
+      />
+      <Tabs.Screen
+        name="Prices"
+        component={PricesScreen}
+        options={tab(t('prices.title'), BookOpen)}
       />
       <Tabs.Screen
         name="Settings"

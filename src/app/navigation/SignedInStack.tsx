@@ -1,8 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AssistantScreen } from '../../features/assistant';
-import { EstimateScreen } from '../../features/estimate';
+import { CertificateScreen } from '../../features/certificate';
+import { AddRoomScreen, EstimateScreen } from '../../features/estimate';
+import { OffersScreen } from '../../features/offers';
+import { PackageDescriptionScreen, PlansScreen } from '../../features/plans';
 import { NewProjectScreen, ProjectScreen } from '../../features/projects';
+import { VisualizeScreen } from '../../features/visualize';
 import type { Routes } from '../../shared/ui';
 import { MainTabs } from './MainTabs';
 import { guardedScreen, projectScreen } from './screenLayouts';
@@ -21,6 +25,15 @@ export function SignedInStack(): ReactElement {
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Assistant" component={AssistantScreen} />
         <Stack.Screen name="Estimate" component={EstimateScreen} />
+        <Stack.Screen name="AddRoom" component={AddRoomScreen} />
+        <Stack.Screen name="Certificate" component={CertificateScreen} />
+        <Stack.Screen name="Visualize" component={VisualizeScreen} />
+        <Stack.Screen name="Plans" component={PlansScreen} />
+        <Stack.Screen
+          name="PackageDescription"
+          component={PackageDescriptionScreen}
+        />
+        <Stack.Screen name="Offers" component={OffersScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -9,6 +9,7 @@ import type { DependencyContainer } from 'tsyringe';
 import { useContainer } from '../../shared/ui/hooks/useService';
 import { UserContext } from '../../shared/ui/hooks/useSignedInUser';
 import { createAccountContainer } from '../bootstrap/createAccountContainer';
+import { startFiles } from '../bootstrap/services/files';
 import { startRecords } from '../bootstrap/services/records';
 import { ServicesProvider } from './ServicesProvider';
 
@@ -27,8 +28,12 @@ export function AccountProvider({
       token,
     );
     const stopRecords = startRecords(accountContainer);
+    const stopFiles = startFiles(accountContainer);
     setContainer(accountContainer);
-    return stopRecords;
+    return () => {
+      stopFiles();
+      stopRecords();
+    };
   }, [appContainer, user.id, token]);
 
   if (!container) {

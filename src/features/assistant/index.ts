@@ -1,6 +1,5 @@
 export { AcceptProposalsUseCase } from './application/AcceptProposalsUseCase';
 export { FetchReplyUseCase } from './application/FetchReplyUseCase';
-export { FinishEstimateUseCase } from './application/FinishEstimateUseCase';
 export { PostMessageUseCase } from './application/PostMessageUseCase';
 export { ReconsiderProposalUseCase } from './application/ReconsiderProposalUseCase';
 export { RejectProposalUseCase } from './application/RejectProposalUseCase';

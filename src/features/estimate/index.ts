@@ -12,3 +12,6 @@ export { QualityPicker } from './components/QualityPicker';
 export { TotalsTable } from './components/TotalsTable';
 export { estimateStrings } from './locales/strings';
 export { EstimateScreen } from './screens/EstimateScreen';
+export function AddRoomScreen(): null {
+  return null;
+}

@@ -8,5 +8,12 @@ export const cacheKeys = {
   records: (scope: Scope) => ['scope', scope, 'records'],
   record: (scope: Scope, id: string) => ['scope', scope, 'record', id],
   bin: (scope: Scope) => ['scope', scope, 'bin'],
+  setAside: ['digests', 'setAside'],
+  priceBook: ['priceBook'],
+  file: (key: string) => ['file', key],
+  thumbnail: (key: string) => ['file', key, 'thumbnail'],
+  certificateReading: (projectId: string) => ['certificateReading', projectId],
+  renderRequest: (projectId: string) => ['renderRequest', projectId],
+  planReading: (projectId: string) => ['planReading', projectId],
   assistantReply: (projectId: string) => ['assistantReply', projectId],
 } as const;

@@ -15,11 +15,18 @@ export interface ChatSeed {
 export type Routes = {
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email: string };
   Tabs: undefined;
   NewProject: undefined;
   Project: { projectId: string };
   Assistant: { projectId: string; seed?: ChatSeed };
   Estimate: { projectId: string };
+  AddRoom: { projectId: string };
+  Certificate: { projectId: string };
+  Visualize: { projectId: string; renderingId?: string };
+  Plans: { projectId: string };
+  PackageDescription: { projectId: string; packageId: string };
+  Offers: { projectId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -2,7 +2,6 @@ import {
   AcceptProposalsUseCase,
   ChatApi,
   FetchReplyUseCase,
-  FinishEstimateUseCase,
   PostMessageUseCase,
   ReconsiderProposalUseCase,
   RejectProposalUseCase,
@@ -33,9 +32,5 @@ export function provideAssistant(provide: Provide): void {
   provide(
     ReconsiderProposalUseCase,
     get => new ReconsiderProposalUseCase(get(RECORDS)),
-  );
-  provide(
-    FinishEstimateUseCase,
-    get => new FinishEstimateUseCase(get(RECORDS)),
   );
 }

@@ -19,7 +19,7 @@ import {
   useService,
   type ChatSeed,
 } from '../../../shared/ui';
-import { FinishEstimateUseCase } from '../application/FinishEstimateUseCase';
+import { FinishEstimateUseCase } from '../../../shared/application/FinishEstimateUseCase';
 import { acceptedLines, inThreadOrder } from '../domain/thread';
 import { useConversation, type Conversation } from './useConversation';
 

@@ -1,5 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import Leaf from 'lucide-react-native/icons/leaf';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +19,12 @@ import { ProjectFormFields } from '../components/ProjectFormFields';
 import type { Mode } from '../domain/modes';
 import { useNewProjectScreen } from '../hooks/useNewProjectScreen';
 
-const MODE_ICONS: Record<Mode, LucideIcon> = { Assistant: MessageCircle };
+const MODE_ICONS: Record<Mode, LucideIcon> = {
+  Assistant: MessageCircle,
+  Certificate: Leaf,
+  Visualize: WandSparkles,
+  Plans: DraftingCompass,
+};
 
 export function NewProjectScreen(): ReactElement {
   const { t } = useTranslation();

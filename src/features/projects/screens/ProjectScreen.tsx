@@ -14,6 +14,10 @@ import {
   useFormatter,
 } from '../../../shared/ui';
 import { AssistantRow } from '../../assistant';
+import { CertificateRow } from '../../certificate';
+import { OffersRow } from '../../offers';
+import { PlansRow } from '../../plans';
+import { SavedRenderings, VisualizeRow } from '../../visualize';
 import { EditProjectSheet } from '../components/EditProjectSheet';
 import { TotalCard } from '../components/TotalCard';
 import { useProjectScreen } from '../hooks/useProjectScreen';
@@ -48,6 +52,11 @@ export function ProjectScreen(): ReactElement {
           onPress={view.openEstimate}
         />
         <AssistantRow />
+        <CertificateRow />
+        <VisualizeRow />
+        <PlansRow />
+        <OffersRow />
+        <SavedRenderings />
       </ScreenScroll>
       {view.sheet === 'actions' && (
         <Sheet title={t('projects.actions')} onClose={view.closeSheet}>

@@ -15,6 +15,7 @@ import {
   SearchField,
   TabHeader,
 } from '../../../shared/ui';
+import { SyncStatus } from '../../sync';
 import { ProjectTile } from '../components/ProjectTile';
 import { UndoBars } from '../components/UndoBars';
 import { useProjectsScreen } from '../hooks/useProjectsScreen';
@@ -96,6 +97,7 @@ export function ProjectsScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerClassName={`${CONTENT_COLUMN} grow gap-3 pb-6`}
       />
+      <SyncStatus />
       <UndoBars />
     </Screen>
   );

@@ -1,9 +1,7 @@
 import { isPriced } from '@aplomb/core';
-import {
-  ACCOUNT_SCOPE,
-  type RecordRepository,
-} from '../../../shared/application/ports/RecordRepository';
+import { ACCOUNT_SCOPE, type RecordRepository } from './ports/RecordRepository';
 
+/** Marks a project ready, after Finish or an export. */
 export class FinishEstimateUseCase {
   constructor(private readonly records: RecordRepository) {}
 

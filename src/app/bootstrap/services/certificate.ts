@@ -1,0 +1,3 @@
+import type { Provide } from '../Provide';
+
+export function provideCertificate(_provide: Provide): void {}

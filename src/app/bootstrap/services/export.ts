@@ -1,0 +1,3 @@
+import type { Provide } from '../Provide';
+
+export function provideExport(_provide: Provide): void {}

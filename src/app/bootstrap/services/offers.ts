@@ -1,0 +1,3 @@
+import type { Provide } from '../Provide';
+
+export function provideOffers(_provide: Provide): void {}

@@ -1,0 +1,7 @@
+export const offersStrings = { en: { title: '' }, fr: { title: '' } };
+export function OffersScreen(): null {
+  return null;
+}
+export function OffersRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export const pricesStrings = { en: { title: '' }, fr: { title: '' } };
+export function PricesScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const fileStrings = { en: { title: '' }, fr: { title: '' } };
