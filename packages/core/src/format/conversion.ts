@@ -1,35 +1,36 @@
-import { roundHalfUp } from '../money';
+import Big from 'big.js';
 import type { Unit, UnitSystem } from '../vocabulary';
 
 const METRES_PER_FOOT = 0.3048;
 const DIMENSIONS: Partial<Record<Unit, number>> = { m: 1, m2: 2, m3: 3 };
-
-/** Enough for a line typed in feet to keep its total to the cent. */
-const STORED_DECIMALS = 10;
+const STORED_PRICE_DECIMALS = 10;
 
 /** Converts between what is stored, which is metric, and what the user sees and types. */
 export class UnitConverter {
   constructor(private readonly unitSystem: UnitSystem) {}
 
   shownQuantity(stored: number, unit: Unit): number {
-    return stored / this.metricSize(unit);
+    return new Big(stored).div(this.metricSize(unit)).toNumber();
   }
 
   storedQuantity(shown: number, unit: Unit): number {
-    return roundHalfUp(shown * this.metricSize(unit), STORED_DECIMALS);
+    return this.metricSize(unit).times(shown).toNumber();
   }
 
   shownPrice(stored: number, unit: Unit): number {
-    return stored * this.metricSize(unit);
+    return this.metricSize(unit).times(stored).toNumber();
   }
 
   storedPrice(shown: number, unit: Unit): number {
-    return roundHalfUp(shown / this.metricSize(unit), STORED_DECIMALS);
+    // Cut upwards, so that a line typed in feet that falls on half a cent still rounds up.
+    return new Big(shown)
+      .div(this.metricSize(unit))
+      .round(STORED_PRICE_DECIMALS, Big.roundUp)
+      .toNumber();
   }
 
-  private metricSize(unit: Unit): number {
-    return this.unitSystem === 'imperial'
-      ? METRES_PER_FOOT ** (DIMENSIONS[unit] ?? 0)
-      : 1;
+  private metricSize(unit: Unit): Big {
+    const dimensions = this.unitSystem === 'imperial' ? DIMENSIONS[unit] : 0;
+    return new Big(METRES_PER_FOOT).pow(dimensions ?? 0);
   }
 }

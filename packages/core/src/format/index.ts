@@ -1,4 +1,5 @@
 export * from './conversion';
 export * from './foldText';
 export * from './Formatter';
+export * from './richText';
 export * from './typedNumber';

@@ -1,4 +1,5 @@
 export * from './languages';
+export * from './notices';
 export * from './qualities';
 export * from './rooms';
 export * from './trades';
