@@ -1,4 +1,8 @@
-import { CONTINGENCY_RATE, type EstimateTotals } from '@aplomb/core';
+import {
+  CONTINGENCY_RATE,
+  NOT_A_QUOTE,
+  type EstimateTotals,
+} from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -68,7 +72,7 @@ export function TotalsTable({
         figure={format.money(total)}
       />
       <TotalRow
-        label={t('estimate.notAQuote')}
+        label={NOT_A_QUOTE[format.language]}
         figure={
           pricePerM2 === undefined
             ? undefined

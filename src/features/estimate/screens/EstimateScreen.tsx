@@ -15,6 +15,7 @@ import {
   Screen,
   useFormatter,
 } from '../../../shared/ui';
+import { ExportButtons } from '../../export';
 import { EstimateListRow } from '../components/EstimateListRow';
 import { EstimateSummary } from '../components/EstimateSummary';
 import { LineSheet } from '../components/LineSheet';
@@ -39,6 +40,12 @@ export function EstimateScreen(): ReactElement {
       }
     />
   );
+  const footer = (
+    <>
+      <TotalsTable totals={estimate.totals} />
+      <ExportButtons />
+    </>
+  );
   const emptyState = (
     <EmptyState
       icon={Calculator}
@@ -54,7 +61,7 @@ export function EstimateScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} footer={<TotalsTable totals={estimate.totals} />}>
+    <Screen header={header} footer={footer}>
       <FlatList
         {...estimate.refresh}
         data={estimate.rows}
