@@ -13,6 +13,8 @@ const TOOLING = [
   'node_modules/react-native-web',
   'node_modules/react-dom',
 ];
+/** What NativeWind leaves of a style that a phone cannot show. Vendor-prefixed twins do not count. */
+const DROPPED_STYLE = /type:"IncompatibleNative\w+",property:"[a-z]/;
 const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 function run(command: string, ...args: string[]): void {
@@ -34,7 +36,7 @@ function problemsIn(bundlePath: string): string[] {
   return [
     ...strays.map(source => `holds ${source}`),
     ...(megabytes > BUNDLE_LIMIT_MB ? [`is over ${BUNDLE_LIMIT_MB} MB`] : []),
-    ...(/type"?:"IncompatibleNative/.test(code.toString())
+    ...(DROPPED_STYLE.test(code.toString())
       ? [
           'uses a class that NativeWind drops (search it for IncompatibleNative)',
         ]

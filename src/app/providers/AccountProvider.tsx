@@ -10,8 +10,11 @@ import { useContainer } from '../../shared/ui/hooks/useService';
 import { UserContext } from '../../shared/ui/hooks/useSignedInUser';
 import { createAccountContainer } from '../bootstrap/createAccountContainer';
 import { startFiles } from '../bootstrap/services/files';
+import { startPrices } from '../bootstrap/services/prices';
 import { startRecords } from '../bootstrap/services/records';
 import { ServicesProvider } from './ServicesProvider';
+
+const BACKGROUND_WORK = [startRecords, startFiles, startPrices];
 
 /** Builds and starts a session's services, and stops them when it ends. */
 export function AccountProvider({
@@ -27,13 +30,9 @@ export function AccountProvider({
       user.id,
       token,
     );
-    const stopRecords = startRecords(accountContainer);
-    const stopFiles = startFiles(accountContainer);
+    const stops = BACKGROUND_WORK.map(start => start(accountContainer));
     setContainer(accountContainer);
-    return () => {
-      stopFiles();
-      stopRecords();
-    };
+    return () => stops.reverse().forEach(stop => stop());
   }, [appContainer, user.id, token]);
 
   if (!container) {

@@ -46,7 +46,7 @@ export function nextOrder(items: readonly { order?: number }[]): number {
 }
 
 /** Each parent that has children, in order, then the children whose parent is missing. */
-function underParents<Parent extends Zone | WorkPackage, Child>(
+export function underParents<Parent extends Zone | WorkPackage, Child>(
   parents: Parent[],
   children: Child[],
   parentIdOf: (child: Child) => string | undefined,

@@ -7,11 +7,12 @@ const POLL_INTERVAL_MS = 500;
 export async function startJobs(
   { db, log }: ServerContext,
   taskList: TaskList,
+  crontab = '',
 ): Promise<Runner> {
   const runner = await run({
     pgPool: db.$client,
     taskList,
-    crontab: '',
+    crontab,
     concurrency: CONCURRENT_JOBS,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
