@@ -1,5 +1,10 @@
 import type { Device } from '../../src/shared/application/ports/Device';
+import { openBrowserFolder } from './browserFolder';
 import { browserNetwork } from './browserNetwork';
+import { browserPdfPreviewer } from './browserPdfPreviewer';
+import { browserPermissions } from './browserPermissions';
+import { browserDocuments, browserPhotos } from './browserPickers';
+import { browserShareSheet } from './browserShareSheet';
 import { openBrowserStorage } from './browserStorage';
 
 export const browserDevice: Device = {
@@ -7,5 +12,11 @@ export const browserDevice: Device = {
   locale: navigator.language,
   initialSafeArea: null,
   network: browserNetwork,
+  photos: browserPhotos,
+  documents: browserDocuments,
+  permissions: browserPermissions,
+  pdfPreviewer: browserPdfPreviewer,
+  shareSheet: browserShareSheet,
   openStorage: openBrowserStorage,
+  openFolder: openBrowserFolder,
 };

@@ -56,3 +56,30 @@ textarea {
     transform: translateZ(0);
   }
 }
+
+/* The stand-in for the phone's pickers. */
+dialog[open] {
+  display: grid;
+  gap: 8px;
+  width: 300px;
+  padding: 20px;
+  border-radius: 16px;
+  font:
+    14px Inter,
+    sans-serif;
+  color-scheme: light dark;
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 50%);
+}
+dialog h2 {
+  font-size: 18px;
+  font-weight: 700;
+}
+dialog :is(button, input) {
+  width: 100%;
+  min-height: 44px;
+  padding: 10px 12px;
+  border: 1px solid rgb(128 128 128 / 40%);
+  border-radius: 12px;
+}

@@ -7,7 +7,11 @@ type LocalErrorCode =
   | 'storage_failed'
   | 'app_outdated'
   | 'too_many_lines'
-  | 'changes_set_aside';
+  | 'changes_set_aside'
+  | 'camera_refused'
+  | 'camera_unavailable'
+  | 'photos_refused'
+  | 'pick_failed';
 
 export type AppErrorCode = ErrorCode | LocalErrorCode;
 

@@ -6,6 +6,7 @@ import type { Saved } from './ports/Observed';
 import type { ProjectBin } from './ports/ProjectBin';
 import type { RecordRepository } from './ports/RecordRepository';
 import type { Synchronizer } from './ports/Synchronizer';
+import type { UserFiles } from './ports/UserFiles';
 import type { Connection, Preferences, SessionState } from './state';
 
 // A class is its own token. These name the ports, which have no value at run time.
@@ -26,3 +27,4 @@ export const RECORDS: InjectionToken<RecordRepository> =
 export const PROJECT_BIN: InjectionToken<ProjectBin> = Symbol('ProjectBin');
 export const SYNCHRONIZER: InjectionToken<Synchronizer> =
   Symbol('Synchronizer');
+export const USER_FILES: InjectionToken<UserFiles> = Symbol('UserFiles');

@@ -1,6 +1,13 @@
 import type { Device } from '../../../src/shared/application/ports/Device';
 import type { NetworkMonitor } from '../../../src/shared/application/ports/NetworkMonitor';
 import { MemoryStorage } from '../MemoryStorage';
+import { MemoryDisk, MemoryFolder } from './MemoryDisk';
+import {
+  RecordingShareSheet,
+  ScriptedDocuments,
+  ScriptedPermissions,
+  ScriptedPhotos,
+} from './scriptedDevice';
 
 class SwitchedNetwork implements NetworkMonitor {
   private readonly listeners = new Set<(isOnline: boolean) => void>();
@@ -18,7 +25,7 @@ class SwitchedNetwork implements NetworkMonitor {
   }
 }
 
-/** A phone whose storage outlives the app, and whose network the test switches. */
+/** A phone whose storage and files outlive the app, and whose network and pickers the test controls. */
 export class TestPhone implements Device {
   apiUrl = process.env.TEST_API_URL as string;
   locale = 'en-GB';
@@ -28,6 +35,18 @@ export class TestPhone implements Device {
   };
   readonly network = new SwitchedNetwork();
   readonly storages = new Map<string, MemoryStorage>();
+  readonly disk = new MemoryDisk();
+  readonly photos = new ScriptedPhotos(this.disk);
+  readonly documents = new ScriptedDocuments(this.disk);
+  readonly permissions = new ScriptedPermissions();
+  readonly shareSheet = new RecordingShareSheet(this.disk);
+  readonly pdfPreviewer = {
+    drawFirstPage: async (pdfUri: string) => `${pdfUri}#page=1`,
+  };
+
+  openFolder(name: string) {
+    return new MemoryFolder(this.disk, name);
+  }
 
   openStorage(name: string) {
     const storage = this.storages.get(name) ?? new MemoryStorage();

@@ -1,23 +1,17 @@
-import {
-  AI_TIMEOUT_MS,
-  ERROR_STATUSES,
-  errorReplySchema,
-  type ErrorCode,
-} from '@aplomb/core';
+import { AI_TIMEOUT_MS } from '@aplomb/core';
 import axios, {
-  AxiosError,
+  HttpStatusCode,
   type AxiosInstance,
   type AxiosRequestConfig,
 } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 import { AppError, type AppErrorCode } from '../../application/AppError';
+import type { DownloadRequest } from '../../application/ports/FileFolder';
 import type { Connection } from '../../application/state';
+import { downloadError, readReply, toAppError } from './replies';
 
 const TIMEOUT_MS = 20_000;
-const TIMEOUT_CODES: (string | undefined)[] = [
-  AxiosError.ECONNABORTED,
-  AxiosError.ETIMEDOUT,
-];
+const STALLED_UPLOAD_MS = 60_000;
 
 interface ApiSettings {
   baseUrl: string;
@@ -27,39 +21,23 @@ interface ApiSettings {
   onUnauthorized?: () => void;
 }
 
-function isErrorCode(code: string): code is ErrorCode {
-  return code in ERROR_STATUSES;
-}
-
-function toAppError(error: AxiosError, timeoutCode: AppErrorCode): AppError {
-  const refusal = errorReplySchema.safeParse(error.response?.data).data;
-  if (refusal) {
-    return new AppError(
-      isErrorCode(refusal.code) ? refusal.code : 'internal_error',
-      refusal.message,
-    );
-  }
-  return new AppError(
-    TIMEOUT_CODES.includes(error.code) ? timeoutCode : 'unreachable',
-  );
-}
-
 /** Every call to the server goes through here, and fails with an `AppError`. */
 export class ApiClient {
   private readonly http: AxiosInstance;
+  private readonly headers: Record<string, string>;
   private readonly closing = new AbortController();
 
   constructor(private readonly settings: ApiSettings) {
+    this.headers = settings.token
+      ? { Authorization: `Bearer ${settings.token}` }
+      : {};
     this.http = axios.create({
       baseURL: settings.baseUrl,
       timeout: TIMEOUT_MS,
-      headers: settings.token
-        ? { Authorization: `Bearer ${settings.token}` }
-        : {},
+      headers: this.headers,
       signal: this.closing.signal,
-      // A Wi-Fi portal answers 200 with a page of its own, which must not pass for a reply.
-      responseType: 'json',
-      transitional: { silentJSONParsing: false },
+      responseType: 'text',
+      transformResponse: (body, _headers, status) => readReply(body, status),
     });
   }
 
@@ -72,38 +50,98 @@ export class ApiClient {
     return this.send({ timeout: AI_TIMEOUT_MS, ...config }, 'timeout');
   }
 
+  /** A large file on a slow line may take any time, as long as it keeps moving. */
+  async upload(
+    config: AxiosRequestConfig<FormData>,
+    onProgress: (progress: number) => void,
+  ): Promise<void> {
+    const transfer = new AbortController();
+    const end = (): void => transfer.abort();
+    let watchdog = setTimeout(end, STALLED_UPLOAD_MS);
+    this.closing.signal.addEventListener('abort', end);
+    try {
+      await this.request({
+        ...config,
+        method: 'POST',
+        timeout: 0,
+        signal: transfer.signal,
+        onUploadProgress: ({ progress = 0 }) => {
+          // axios spaces these events out, so one can come after the end.
+          if (!transfer.signal.aborted) {
+            clearTimeout(watchdog);
+            watchdog = setTimeout(end, STALLED_UPLOAD_MS);
+            onProgress(progress);
+          }
+        },
+      });
+    } finally {
+      end();
+      clearTimeout(watchdog);
+      this.closing.signal.removeEventListener('abort', end);
+    }
+  }
+
+  /** The device fetches the file and gives the status, so that its bytes never pass through JavaScript. */
+  download(
+    path: string,
+    fetchToFile: (request: DownloadRequest) => Promise<number>,
+  ): Promise<void> {
+    const url = this.http.getUri({ url: path });
+    return this.watch(async () => {
+      const status = await fetchToFile({ url, headers: this.headers }).catch(
+        (error: unknown) => {
+          throw new AppError('unreachable', String(error));
+        },
+      );
+      if (status !== HttpStatusCode.Ok) {
+        throw downloadError(status);
+      }
+    });
+  }
+
   /** Drops the calls under way. */
   close(): void {
     this.closing.abort();
   }
 
-  private async send<Reply>(
+  private send<Reply>(
     config: AxiosRequestConfig,
     timeoutCode: AppErrorCode,
   ): Promise<Reply> {
+    return this.watch(async () => {
+      try {
+        return (await this.http.request<Reply>(config)).data;
+      } catch (error) {
+        throw axios.isAxiosError(error)
+          ? toAppError(error, timeoutCode)
+          : error;
+      }
+    });
+  }
+
+  /** Runs a call, and passes on what it shows about the connection and the session. */
+  private async watch<Reply>(call: () => Promise<Reply>): Promise<Reply> {
     const { connection, onUnauthorized } = this.settings;
     if (!connection.getState().isOnline) {
       throw new AppError('offline');
     }
     try {
-      const { data } = await this.http.request<Reply>(config);
+      const reply = await call();
       connection.setState({ isServerReachable: true });
-      return data;
+      return reply;
     } catch (error) {
       if (this.closing.signal.aborted) {
         throw new AppError('unauthorized');
       }
-      if (!axios.isAxiosError(error)) {
-        throw error;
+      if (error instanceof AppError) {
+        connection.setState({
+          isServerReachable: error.code !== 'unreachable',
+        });
+        if (error.code === 'unauthorized') {
+          onUnauthorized?.();
+        }
       }
-      const failure = toAppError(error, timeoutCode);
-      connection.setState({
-        isServerReachable: failure.code !== 'unreachable',
-      });
-      if (failure.code === 'unauthorized') {
-        onUnauthorized?.();
-      }
-      throw failure;
+      throw error;
     }
   }
 }

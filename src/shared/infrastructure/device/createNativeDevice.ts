@@ -2,7 +2,13 @@ import { API_URL } from '@env';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { Device } from '../../application/ports/Device';
+import { nativeDocuments } from './nativeDocuments';
+import { openNativeFolder } from './nativeFolder';
 import { createNativeNetwork } from './nativeNetwork';
+import { nativePdfPreviewer } from './nativePdfPreviewer';
+import { nativePermissions } from './nativePermissions';
+import { nativePhotos } from './nativePhotos';
+import { nativeShareSheet } from './nativeShareSheet';
 
 export function createNativeDevice(): Device {
   if (!API_URL) {
@@ -15,6 +21,12 @@ export function createNativeDevice(): Device {
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     initialSafeArea: initialWindowMetrics,
     network: createNativeNetwork(),
+    photos: nativePhotos,
+    documents: nativeDocuments,
+    permissions: nativePermissions,
+    pdfPreviewer: nativePdfPreviewer,
+    shareSheet: nativeShareSheet,
     openStorage: createAsyncStorage,
+    openFolder: openNativeFolder,
   };
 }

@@ -11,6 +11,13 @@ const en: Record<AppErrorCode | 'unexpected', string> = {
   too_many_lines: 'A project holds at most {{maxLines, number}} lines.',
   changes_set_aside:
     'The server refused some changes to this project. Review them from the project list first.',
+  camera_refused:
+    'Aplomb needs the camera to photograph your property. Allow it in the phone’s settings, or choose from the gallery.',
+  camera_unavailable: 'No camera is available. Choose from the gallery.',
+  photos_refused:
+    'Aplomb needs access to your photos to use the one that you choose. Allow it in the phone’s settings.',
+  pick_failed:
+    'This file could not be opened. If it is in the cloud, download it to the phone first.',
   invalid_request:
     'The server did not accept this request. Check what you entered.',
   invalid_record: 'The server did not accept these values.',
@@ -57,6 +64,14 @@ const fr: typeof en = {
   too_many_lines: 'Un projet contient au plus {{maxLines, number}} lignes.',
   changes_set_aside:
     'Le serveur a refusé des modifications de ce projet. Examinez-les d’abord depuis la liste des projets.',
+  camera_refused:
+    'Aplomb a besoin de l’appareil photo pour photographier votre bien. Autorisez-le dans les réglages du téléphone, ou choisissez dans la galerie.',
+  camera_unavailable:
+    'Aucun appareil photo n’est disponible. Choisissez dans la galerie.',
+  photos_refused:
+    'Aplomb a besoin d’accéder à vos photos pour utiliser celle que vous choisissez. Autorisez-le dans les réglages du téléphone.',
+  pick_failed:
+    'Impossible d’ouvrir ce fichier. S’il est dans le cloud, téléchargez-le d’abord sur le téléphone.',
   invalid_request: 'Le serveur a refusé cette demande. Vérifiez votre saisie.',
   invalid_record: 'Le serveur a refusé ces valeurs.',
   invalid_reset_code:
