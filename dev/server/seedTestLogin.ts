@@ -7,24 +7,26 @@ export const TEST_LOGIN = {
   password: 'aplomb-demo',
 };
 
+export async function addDemoProjects(
+  { api, context }: RunningServer,
+  token: string,
+): Promise<void> {
+  await api.inject({
+    method: 'PUT',
+    url: '/records',
+    headers: { authorization: `Bearer ${token}` },
+    body: { records: demoRecords(context.priceBook) },
+  });
+}
+
 /** Makes the test login and its demo projects, on the first run only. */
-export async function seedTestLogin({
-  api,
-  context,
-}: RunningServer): Promise<void> {
-  const signUp = await api.inject({
+export async function seedTestLogin(server: RunningServer): Promise<void> {
+  const signUp = await server.api.inject({
     method: 'POST',
     url: '/auth/signup',
     body: { ...TEST_LOGIN, displayName: 'Demo account' },
   });
-  if (signUp.statusCode !== 200) {
-    return;
+  if (signUp.statusCode === 200) {
+    await addDemoProjects(server, signUp.json<Session>().token);
   }
-  const headers = { authorization: `Bearer ${signUp.json<Session>().token}` };
-  await api.inject({
-    method: 'PUT',
-    url: '/records',
-    headers,
-    body: { records: demoRecords(context.priceBook) },
-  });
 }

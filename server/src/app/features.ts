@@ -1,4 +1,5 @@
 import type { TaskList } from 'graphile-worker';
+import { accountTasks, addAccountRoutes } from '../features/accounts';
 import { addAssistantRoutes } from '../features/assistant';
 import { addCertificateRoutes } from '../features/certificate';
 import { addExportRoutes } from '../features/export';
@@ -8,10 +9,12 @@ import { addPriceRoutes } from '../features/prices';
 import { purgeTasks } from '../features/purge';
 import { addRecordRoutes } from '../features/records';
 import { addRenderRoutes, renderTasks } from '../features/render';
+import { addSupportRoutes, supportTasks } from '../features/support';
 import type { Api } from '../shared/http/Api';
 import type { ServerContext } from '../shared/ServerContext';
 
 export function addFeatureRoutes(api: Api, context: ServerContext): void {
+  addAccountRoutes(api, context);
   addRecordRoutes(api, context);
   addFileRoutes(api, context);
   addPriceRoutes(api, context);
@@ -20,8 +23,17 @@ export function addFeatureRoutes(api: Api, context: ServerContext): void {
   addRenderRoutes(api, context);
   addPlanRoutes(api, context);
   addExportRoutes(api, context);
+  addSupportRoutes(api, context);
 }
 
+/** The tasks that run by the clock, once across all server processes. */
+export const CRONTAB = ['0 * * * * removeExpiredRows'].join('\n');
+
 export function featureTasks(context: ServerContext): TaskList {
-  return { ...purgeTasks(context), ...renderTasks(context) };
+  return {
+    ...accountTasks(context),
+    ...purgeTasks(context),
+    ...renderTasks(context),
+    ...supportTasks(context),
+  };
 }

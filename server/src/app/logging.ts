@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest, FastifyServerOptions } from 'fastify';
 import pg from 'pg';
+import { sqlStateOf } from '../shared/database/openDatabase';
 
 export interface LogOptions {
   level: string;
@@ -14,13 +15,14 @@ function describeError(error: Error): {
   stack: string;
 } {
   if (error instanceof DrizzleQueryError) {
-    const code =
-      error.cause instanceof pg.DatabaseError ? error.cause.code : 'no answer';
     return {
       type: 'QueryError',
-      message: `${code}: ${error.query}`,
+      message: `${sqlStateOf(error) ?? 'no answer'}: ${error.query}`,
       stack: '',
     };
+  }
+  if (error instanceof pg.DatabaseError) {
+    return { type: 'QueryError', message: String(error.code), stack: '' };
   }
   return { type: error.name, message: error.message, stack: error.stack ?? '' };
 }

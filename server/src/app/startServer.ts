@@ -1,51 +1,63 @@
-import { BYTES_PER_MB } from '@aplomb/core';
-import helmet from '@fastify/helmet';
-import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import { addAccountRoutes, requireToken } from '../features/accounts';
+import type { Authenticator } from '../features/accounts';
 import { loadPriceBook } from '../features/prices';
 import type { AiClient } from '../shared/ai/AiClient';
-import { openDatabase } from '../shared/database/openDatabase';
+import { openDatabase, type Database } from '../shared/database/openDatabase';
 import type { FileStore } from '../shared/files/FileStore';
 import type { Api } from '../shared/http/Api';
-import { ApiError } from '../shared/http/ApiError';
-import { replyWithError } from '../shared/http/replyWithError';
 import { startJobs } from '../shared/jobs/startJobs';
+import type { Mailer } from '../shared/mail/Mailer';
 import type { ServerContext } from '../shared/ServerContext';
+import { StartupError } from '../shared/StartupError';
 import { WorkerPool } from '../shared/workers/WorkerPool';
-import { addFeatureRoutes, featureTasks } from './features';
-import { loggerOptions, type LogOptions } from './logging';
+import { addRoutes, createApi, type ApiOptions } from './api';
+import { CRONTAB, featureTasks } from './features';
 
-const JSON_BODY_LIMIT = 8 * BYTES_PER_MB;
+const IDLE_CHECK_MS = 100;
 
-/** The server's outside world. The production entry passes the real things, and dev/ passes stand-ins. */
-export interface ServerOptions {
+/** The server's outside world, which its entry point hands in. */
+export interface ServerOptions extends ApiOptions {
   databaseUrl: string;
   host: string;
   port: number;
+  createAuthenticator: (db: Database) => Authenticator;
   fileStore: FileStore;
   ai: AiClient;
-  log: LogOptions;
+  mailer: Mailer;
+  supportEmail: string;
 }
 
 export interface RunningServer {
   url: string;
   api: Api;
   context: ServerContext;
+  /** Lets the calls and jobs under way finish. */
   stop(): Promise<void>;
+}
+
+function listen(api: Api, { host, port }: ServerOptions): Promise<string> {
+  return api.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`,
+    );
+  });
+}
+
+/** A connection that is busy at the close would be kept alive for over a minute after its reply. */
+async function drain(api: Api): Promise<void> {
+  const timer = setInterval(
+    () => api.server.closeIdleConnections(),
+    IDLE_CHECK_MS,
+  );
+  await api.close();
+  clearInterval(timer);
 }
 
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const api: Api = Fastify({
-    logger: loggerOptions(options.log),
-    bodyLimit: JSON_BODY_LIMIT,
-  }).withTypeProvider<ZodTypeProvider>();
+  const api = createApi(options);
   const context: ServerContext = {
     priceBook: loadPriceBook(),
     db: await openDatabase(options.databaseUrl, error =>
@@ -53,35 +65,19 @@ export async function startServer(
     ),
     fileStore: options.fileStore,
     ai: options.ai,
+    mailer: options.mailer,
+    supportEmail: options.supportEmail,
     workers: new WorkerPool(),
     log: api.log,
   };
+  await addRoutes(api, context, options.createAuthenticator(context.db));
+  await api.ready();
 
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
-  api.setErrorHandler(replyWithError);
-  api.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'There is no such route.');
-  });
-  await api.register(helmet);
-  requireToken(api, context);
-  api.get(
-    '/health',
-    {
-      config: { isPublic: true },
-      schema: { summary: 'Check that the server is up' },
-    },
-    () => ({ status: 'ok' }),
-  );
-  addAccountRoutes(api, context);
-  addFeatureRoutes(api, context);
-
-  const url = await api.listen({ host: options.host, port: options.port });
-  const jobs = await startJobs(context, featureTasks(context));
+  const url = await listen(api, options);
+  const jobs = await startJobs(context, featureTasks(context), CRONTAB);
 
   async function stop(): Promise<void> {
-    await api.close();
-    await jobs.stop();
+    await Promise.all([drain(api), jobs.stop()]);
     await context.workers.close();
     await context.db.$client.end();
   }

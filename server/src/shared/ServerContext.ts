@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { AiClient } from './ai/AiClient';
 import type { Database } from './database/openDatabase';
 import type { FileStore } from './files/FileStore';
+import type { Mailer } from './mail/Mailer';
 import type { WorkerPool } from './workers/WorkerPool';
 
 /** What every feature is handed. */
@@ -10,6 +11,8 @@ export interface ServerContext {
   db: Database;
   fileStore: FileStore;
   ai: AiClient;
+  mailer: Mailer;
+  supportEmail: string;
   workers: WorkerPool;
   priceBook: PriceBook;
   log: FastifyBaseLogger;

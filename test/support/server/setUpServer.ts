@@ -7,6 +7,7 @@ import {
   type ServerOptions,
 } from '../../../server/src/app/startServer';
 import { Caller } from '../Caller';
+import { Outbox } from './Outbox';
 import { ScriptedAi } from './ScriptedAi';
 import { createTestDatabase } from './testDatabase';
 import { testServerOptions } from './testServerOptions';
@@ -15,6 +16,7 @@ import { testServerOptions } from './testServerOptions';
 export function setUpServer(options: Partial<ServerOptions> = {}) {
   const ai = new ScriptedAi();
   const fileStore = new MemoryFileStore();
+  const outbox = new Outbox();
   let databaseUrl: string;
   let running: RunningServer;
 
@@ -24,6 +26,7 @@ export function setUpServer(options: Partial<ServerOptions> = {}) {
       ...testServerOptions(databaseUrl),
       ai,
       fileStore,
+      mailer: outbox,
       ...options,
     });
   });
@@ -36,6 +39,7 @@ export function setUpServer(options: Partial<ServerOptions> = {}) {
   return {
     ai,
     fileStore,
+    outbox,
     get databaseUrl() {
       return databaseUrl;
     },
@@ -45,6 +49,8 @@ export function setUpServer(options: Partial<ServerOptions> = {}) {
     get context() {
       return running.context;
     },
+    query: async (text: string, ...values: unknown[]) =>
+      (await running.context.db.$client.query(text, values)).rows,
     anonymous: () => new Caller(running.url),
     signUp: (profile = {}) => Caller.signUp(running.url, profile),
   };

@@ -1,9 +1,9 @@
-import type { SignInRequest, SignUpRequest, User } from '@aplomb/core';
-import { hash, verify } from '@node-rs/argon2';
+import type { Profile, SignUpRequest, User } from '@aplomb/core';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../shared/database/openDatabase';
 import { users } from '../../shared/database/schema';
 import { ApiError } from '../../shared/http/ApiError';
+import { hashSecret } from './hashing';
 
 export function toUser(row: typeof users.$inferSelect): User {
   const { id, email, displayName, role, company, createdAt } = row;
@@ -12,16 +12,24 @@ export function toUser(row: typeof users.$inferSelect): User {
     email,
     displayName,
     role,
-    company: company ?? undefined,
+    company: company || undefined,
     createdAt: createdAt.toISOString(),
   };
+}
+
+export async function findUserByEmail(
+  db: Queryable,
+  email: string,
+): Promise<User | undefined> {
+  const [row] = await db.select().from(users).where(eq(users.email, email));
+  return row && toUser(row);
 }
 
 export async function createUser(
   db: Queryable,
   { password, ...profile }: SignUpRequest,
 ): Promise<User> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashSecret(password);
   const [row] = await db
     .insert(users)
     .values({ ...profile, passwordHash })
@@ -36,17 +44,21 @@ export async function createUser(
   return toUser(row);
 }
 
-export async function checkCredentials(
+export async function changeProfile(
   db: Queryable,
-  { email, password }: SignInRequest,
+  user: User,
+  changes: Partial<Profile>,
 ): Promise<User> {
-  const [row] = await db.select().from(users).where(eq(users.email, email));
-  if (!row) {
-    // Takes as long as a real check, so that timing does not tell who has an account.
-    await hash(password);
+  if (Object.keys(changes).length === 0) {
+    return user;
   }
-  if (!row || !(await verify(row.passwordHash, password))) {
-    throw new ApiError('wrong_credentials', 'The email or password is wrong.');
+  const [row] = await db
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, user.id))
+    .returning();
+  if (!row) {
+    throw new ApiError('unauthorized', 'This account no longer exists.');
   }
   return toUser(row);
 }

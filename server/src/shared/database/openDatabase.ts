@@ -20,6 +20,16 @@ const MIGRATIONS_FOLDER = fileURLToPath(
 );
 const CONNECT_TIMEOUT_MS = 10_000;
 
+export const INSUFFICIENT_PRIVILEGE = '42501';
+
+/** PostgreSQL's code for a failure, however it was wrapped. */
+export function sqlStateOf(error: unknown): string | undefined {
+  if (error instanceof pg.DatabaseError) {
+    return error.code;
+  }
+  return error instanceof Error ? sqlStateOf(error.cause) : undefined;
+}
+
 export async function connectOrExplain(
   databaseUrl: string,
 ): Promise<pg.Client> {
@@ -35,6 +45,7 @@ export async function connectOrExplain(
       error instanceof pg.DatabaseError ? error.message : 'no answer';
     throw new StartupError(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${reason}). Start it, or set DATABASE_URL to postgres://user:password@host:port/database.`,
+      { cause: error },
     );
   }
 }
@@ -52,6 +63,12 @@ export async function openDatabase(
     );
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
     await runMigrations({ connectionString: databaseUrl });
+  } catch (error) {
+    throw sqlStateOf(error) === INSUFFICIENT_PRIVILEGE
+      ? new StartupError(
+          `The role ${client.user} may not create tables in the database ${client.database}. Make it the database's owner.`,
+        )
+      : error;
   } finally {
     await client.end();
   }

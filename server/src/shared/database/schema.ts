@@ -1,4 +1,5 @@
 import type { SyncedRecord, UserRole } from '@aplomb/core';
+import type { NotNull } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -10,6 +11,7 @@ import {
   timestamp,
   uniqueIndex,
   uuid,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
 
 export const users = pgTable('users', {
@@ -26,24 +28,53 @@ export const users = pgTable('users', {
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 
+/** A row with this column goes when its user does. */
+function ownerColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: ownerColumn(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [index().on(table.userId)],
 );
 
+export const resetCodes = pgTable('reset_codes', {
+  userId: ownerColumn().primaryKey(),
+  codeHash: text().notNull(),
+  triesLeft: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+/** How often one caller has met one rate limit in its current window. */
+export const callCounts = pgTable('call_counts', {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const supportTickets = pgTable(
+  'support_tickets',
+  {
+    userId: ownerColumn(),
+    id: uuid().notNull(),
+    subject: text().notNull(),
+    message: text().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
 export const records = pgTable(
   'records',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: ownerColumn(),
     id: uuid().notNull(),
     type: text().$type<SyncedRecord['type']>().notNull(),
     projectId: uuid(),
@@ -63,9 +94,7 @@ export const records = pgTable(
 export const files = pgTable(
   'files',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: ownerColumn(),
     /** What records and the API call the file. */
     key: text().notNull(),
     projectId: uuid().notNull(),

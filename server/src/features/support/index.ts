@@ -1,0 +1,2 @@
+export { addSupportRoutes } from './routes';
+export { supportTasks } from './tickets';
