@@ -1,7 +1,1 @@
-import type { Api } from '../../shared/http/Api';
-import type { ServerContext } from '../../shared/ServerContext';
-
-export function addCertificateRoutes(
-  _api: Api,
-  _context: ServerContext,
-): void {}
+export { addCertificateRoutes } from './routes';

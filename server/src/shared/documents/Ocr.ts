@@ -1,20 +1,18 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
 import { heightOf, overlapOf, widthOf, type Box } from './Box';
-import type { Pixels, Sheet } from './Sheet';
+import { retouch, type Retouching } from './retouch';
+import type { Sheet } from './Sheet';
 import { joinIntoLines, type TextLine } from './TextLine';
 
-export interface OcrRequest {
+export interface OcrRequest extends Retouching {
   /** The whole sheet by default. */
   region?: Box;
   /** The region's longer side is drawn with this many pixels. Text reads best at 25 to 40 pixels high. */
   sidePixels: number;
   /** Text `scattered` over a diagram or a plan, `rows` of prose or of a table, or one `line`. */
   layout: keyof typeof SEGMENTATIONS;
-  /** Wipes out colours and pale greys, which helps where black text stands among drawings. */
-  isBlackOnly?: boolean;
 }
 
 const SEGMENTATIONS = {
@@ -27,28 +25,6 @@ const LANGUAGE_FOLDER = join(
   dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/fra')),
   '4.0.0_best_int',
 );
-
-/** Lifts a grey of 196 to white. */
-const PALE_GREY_GAIN = 1.3;
-
-function toGreyPng(
-  { data, width, height }: Pixels,
-  isBlackOnly = false,
-): Promise<Buffer> {
-  const greys = new Uint8ClampedArray(width * height);
-  for (let pixel = 0; pixel < greys.length; pixel++) {
-    const red = data[pixel * 4] ?? 0;
-    const green = data[pixel * 4 + 1] ?? 0;
-    const blue = data[pixel * 4 + 2] ?? 0;
-    greys[pixel] = isBlackOnly
-      ? Math.max(red, green, blue) * PALE_GREY_GAIN
-      : (red + green + blue) / 3;
-  }
-  return sharp(greys, { raw: { width, height, channels: 1 } })
-    .toColourspace('b-w')
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-}
 
 /** Tesseract's row runs across columns, so it is cut at each wide gap. The parts take the row's height, as in a text layer. */
 function phrasesOf({
@@ -92,18 +68,19 @@ export class Ocr {
       user_defined_dpi: '300',
       debug_file: '/dev/null',
     });
-    const picture = await toGreyPng(pixels, request.isBlackOnly);
+    const picture = await retouch(pixels, request);
     const { data } = await engine.recognize(picture, {}, { blocks: true });
     const phrases = (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)
       .flatMap(phrasesOf);
     const scale = widthOf(region) / pixels.width;
+    const stretch = request.stretch ?? 1;
     return joinIntoLines(phrases).map(line => ({
       text: line.text,
-      left: region.left + line.left * scale,
+      left: region.left + (line.left * scale) / stretch,
       top: region.top + line.top * scale,
-      right: region.left + line.right * scale,
+      right: region.left + (line.right * scale) / stretch,
       bottom: region.top + line.bottom * scale,
     }));
   }

@@ -1,0 +1,90 @@
+import type { WorksPack } from '@aplomb/core';
+import { centreOf, isCentredIn, type Box } from '../../../shared/documents/Box';
+import { longerSideOf } from '../../../shared/documents/Sheet';
+import { findLine, rowFrom, type Line } from '../document/lines';
+import type { ReadPage } from '../document/Page';
+import { readCaptioned } from '../document/readCaptioned';
+import type { PrintedPack, PrintedWork } from '../Findings';
+import { isCostRange } from '../rules/checks';
+import { FRENCH_NUMBER, toNumber } from './frenchNumber';
+import { descriptionColumn, parseWorks } from './worksTable';
+
+const HEADINGS = [
+  { priority: 'essential', caption: /^.{0,9}travaux essentiels/ },
+  { priority: 'toConsider', caption: /^.{0,9}travaux a envisager/ },
+] as const;
+const TABLE_HEADER = /^\W*performance recommandee/;
+const TABLE_ENDS = [/^\W*commentaires?\b/, ...HEADINGS.map(one => one.caption)];
+const COST_RANGE = new RegExp(
+  `estime[^\\d]{0,10}${FRENCH_NUMBER}[ €|]*(?:a|et|-)[ |]*${FRENCH_NUMBER}[ |]*€`,
+);
+const COST_REACH = { left: 0.5, top: 0.8, right: 24, bottom: 0.8 };
+/** A table is read again more finely than its page was, as if the page had this many pixels. */
+const FINE_PAGE_PIXELS = 3_800;
+
+function parseCost(heading: Line, lines: Line[]): WorksPack['cost'] {
+  const [min = 0, max = 0] =
+    COST_RANGE.exec(rowFrom(heading, lines))?.slice(1).map(toNumber) ?? [];
+  return isCostRange(min, max) ? { min, max, currency: 'EUR' } : undefined;
+}
+
+function tableUnder(heading: Line, { page, lines }: ReadPage): Box {
+  const end = lines.find(
+    line =>
+      centreOf(line).y > heading.bottom &&
+      TABLE_ENDS.some(pattern => pattern.test(line.folded)),
+  );
+  const { box } = page.sheet;
+  return { ...box, top: heading.bottom, bottom: end?.top ?? box.bottom };
+}
+
+async function readWorks(
+  heading: Line,
+  read: ReadPage,
+): Promise<PrintedWork[]> {
+  const region = tableUnder(heading, read);
+  const share = longerSideOf(region) / longerSideOf(read.page.sheet.box);
+  const table = read.isScanned
+    ? await read.page.recognise({
+        region,
+        sidePixels: FINE_PAGE_PIXELS * share,
+        layout: 'rows',
+        isBlackOnly: true,
+      })
+    : read.lines.filter(line => isCentredIn(line, region));
+  return parseWorks(descriptionColumn(table));
+}
+
+/** The header of a table that began on the page before: no heading stands above it. */
+function findContinuedTable(lines: Line[]): Line | undefined {
+  const header = findLine(lines, TABLE_HEADER);
+  const above = lines.filter(line => header && line.top < header.top);
+  const hasHeading = HEADINGS.some(({ caption }) => findLine(above, caption));
+  return hasHeading ? undefined : header;
+}
+
+export function hasWorksTable({ lines }: ReadPage): boolean {
+  return [TABLE_HEADER, ...HEADINGS.map(one => one.caption)].some(pattern =>
+    findLine(lines, pattern),
+  );
+}
+
+/** The two packs of recommended works. Advice on use and upkeep is not work, and a new build has none. */
+export async function readPacks(body: ReadPage[]): Promise<PrintedPack[]> {
+  const packs: PrintedPack[] = [];
+  for (const read of body) {
+    const continued = findContinuedTable(read.lines);
+    if (continued) {
+      packs.at(-1)?.works.push(...(await readWorks(continued, read)));
+    }
+    for (const { priority, caption } of HEADINGS) {
+      const heading = findLine(read.lines, caption);
+      if (heading) {
+        const field = { caption, reach: COST_REACH, parse: parseCost };
+        const cost = await readCaptioned(read, field);
+        packs.push({ priority, cost, works: await readWorks(heading, read) });
+      }
+    }
+  }
+  return packs.filter(pack => pack.works.length > 0);
+}

@@ -1,0 +1,41 @@
+import {
+  AI_TIMEOUT_MS,
+  certificateReplySchema,
+  certificateRequestSchema,
+} from '@aplomb/core';
+import type { Api } from '../../shared/http/Api';
+import { ApiError } from '../../shared/http/ApiError';
+import { callerSignal } from '../../shared/http/callerSignal';
+import type { ServerContext } from '../../shared/ServerContext';
+import { readFileBytes, requireFile } from '../files';
+import { analyseCertificate } from './analyseCertificate';
+
+/** The reply has to reach the phone before it gives up. */
+const TRAVEL_MS = 5_000;
+
+export function addCertificateRoutes(api: Api, context: ServerContext): void {
+  api.post(
+    '/ai/certificate',
+    {
+      schema: {
+        summary: 'Read an energy performance certificate',
+        body: certificateRequestSchema,
+        response: { 200: certificateReplySchema },
+      },
+    },
+    async ({ user, body }, reply) => {
+      const signal = callerSignal(reply);
+      const deadline = Date.now() + AI_TIMEOUT_MS - TRAVEL_MS;
+      const file = await requireFile(context.db, user.id, body.fileKey);
+      if (file.mimeType !== 'application/pdf') {
+        throw new ApiError('unsupported_file', 'A certificate must be a PDF.');
+      }
+      return analyseCertificate(context, {
+        bytes: await readFileBytes(context, file),
+        language: body.language,
+        signal,
+        deadline,
+      });
+    },
+  );
+}
