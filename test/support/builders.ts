@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { LineItem, Project, WorkPackage, Zone } from '@aplomb/core';
+import type { LineItem, Offer, Project, WorkPackage, Zone } from '@aplomb/core';
 
 const STAMP = '2026-01-05T10:00:00.000Z';
 const ANY_PROJECT_ID = '00000000-0000-4000-8000-000000000001';
@@ -70,4 +70,18 @@ export function anUnpricedLine(fields: Partial<LineItem> = {}): LineItem {
     source: 'plans',
     ...fields,
   });
+}
+
+export function anOffer(fields: Partial<Offer> = {}): Offer {
+  return {
+    type: 'offer',
+    id: randomUUID(),
+    projectId: ANY_PROJECT_ID,
+    contractor: 'Contractor',
+    date: '2026-01-05',
+    trades: ['tiling'],
+    amounts: {},
+    updatedAt: STAMP,
+    ...fields,
+  };
 }

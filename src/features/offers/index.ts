@@ -1,7 +1,5 @@
-export const offersStrings = { en: { title: '' }, fr: { title: '' } };
-export function OffersScreen(): null {
-  return null;
-}
-export function OffersRow(): null {
-  return null;
-}
+export { DeleteOfferUseCase } from './application/DeleteOfferUseCase';
+export { SaveOfferUseCase } from './application/SaveOfferUseCase';
+export { OffersRow } from './components/OffersRow';
+export { offersStrings } from './locales/strings';
+export { OffersScreen } from './screens/OffersScreen';

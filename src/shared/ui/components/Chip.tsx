@@ -7,6 +7,8 @@ interface Props {
   onPress: () => void;
   /** Given for one choice among several. Without it the chip is a button. */
   isSelected?: boolean;
+  /** Whether one of the choices can be selected, or several. */
+  role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
 }
 
@@ -14,6 +16,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  role = 'radio',
   isDisabled = false,
 }: Props): ReactElement {
   const surface = isSelected
@@ -21,7 +24,7 @@ export function Chip({
     : 'border-border bg-card';
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
