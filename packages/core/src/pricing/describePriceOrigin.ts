@@ -24,26 +24,38 @@ const ADJUSTMENT_NAMES: Record<
 
 const NATIONAL: Translated = { en: 'national prices', fr: 'prix nationaux' };
 
-/** "Price book, January 2027 · Lyon +8% · no lift +6%" */
-export function describePriceOrigin(
-  { kind, bookDate, place, adjustments = [] }: PriceOrigin,
+/** "Lyon +8% · no lift +6%", or nothing for a price that was not adjusted. */
+export function describeAdjustments(
+  { place = '', adjustments = [] }: PriceOrigin,
   format: Formatter,
 ): string {
-  const { language } = format;
-  const name = ORIGIN_NAMES[kind][language];
+  return adjustments
+    .map(({ kind, factor }) => {
+      const cause =
+        kind === 'region' ? place : ADJUSTMENT_NAMES[kind][format.language];
+      return withChange(cause, factor, format);
+    })
+    .join(' · ');
+}
+
+/** "Price book, January 2027 · Lyon +8% · no lift +6%" */
+export function describePriceOrigin(
+  origin: PriceOrigin,
+  format: Formatter,
+): string {
+  const { kind, bookDate, place, adjustments = [] } = origin;
+  const name = ORIGIN_NAMES[kind][format.language];
   if (kind !== 'book') {
     return name;
   }
-  const region = adjustments.find(adjustment => adjustment.kind === 'region');
+  const isRegional = adjustments.some(cause => cause.kind === 'region');
   return [
     bookDate ? `${name}, ${format.date(bookDate, 'month')}` : name,
-    withChange(place ?? NATIONAL[language], region?.factor ?? 1, format),
-    ...adjustments.flatMap(({ kind: cause, factor }) =>
-      cause === 'region'
-        ? []
-        : [withChange(ADJUSTMENT_NAMES[cause][language], factor, format)],
-    ),
-  ].join(' · ');
+    isRegional ? '' : (place ?? NATIONAL[format.language]),
+    describeAdjustments(origin, format),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function withChange(name: string, factor: number, format: Formatter): string {

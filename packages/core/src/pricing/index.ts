@@ -7,12 +7,17 @@ export * from './priceBook';
 export * from './priceOrigin';
 export * from './priceService';
 export * from './PricingContext';
+export { partsOf } from './review/bundles';
 export * from './review/findings';
+export { isMinimumCharge } from './review/minimumCharges';
 export * from './review/reviewEstimate';
 export type { ReviewedParts } from './review/roomWork';
+export { FLOOR_COVERINGS, FLOOR_REMOVALS } from './review/rules/finishes';
+export { BASINS, BATHS, OPEN_SHOWERS, WORKTOPS } from './review/rules/fittings';
 export * from './ruleCodes';
 export * from './site';
 export { unitOfMeasure } from './takeOff/measures';
+export { givenArea } from './takeOff/shape';
 export * from './takeOff/takeOff';
 export {
   draftRoom,

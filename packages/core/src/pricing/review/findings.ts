@@ -13,6 +13,8 @@ export interface Suggestion extends Finding {
   line: Priced<LineDraft>;
   /** Absent when the line serves the whole project. */
   room?: Room;
+  /** The room's zone, once it has one. Two zones may share a name. */
+  zoneId?: string;
 }
 
 export interface DoubledWork extends Finding {

@@ -67,7 +67,7 @@ function applyRules(
 
 function applyRule(
   rule: CompanionRule,
-  { key, room, lines }: RoomWork,
+  { key, room, zoneId, lines }: RoomWork,
   context: PricingContext,
 ): Suggestion | undefined {
   if (rule.onlyIn && rule.onlyIn !== room?.roomType) {
@@ -84,6 +84,7 @@ function applyRule(
     kind: 'forgotten',
     reason: rule.reason,
     room,
+    zoneId,
     line: {
       ...draftLine(
         service,

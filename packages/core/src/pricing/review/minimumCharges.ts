@@ -79,6 +79,12 @@ function minimumCharge({
   };
 }
 
+export function isMinimumCharge(line: LineDraft): boolean {
+  return CONTRACTORS.some(
+    contractor => minimumCharge(contractor).code === line.serviceCode,
+  );
+}
+
 function linesOf<Line extends LineDraft>(
   { trades }: Contractor,
   lines: Line[],

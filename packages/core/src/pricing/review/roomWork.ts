@@ -15,6 +15,7 @@ export interface RoomWork {
   key: string;
   /** Absent for the lines that have no zone. */
   room?: Room;
+  zoneId?: string;
   lines: ReviewedLine[];
 }
 
@@ -45,6 +46,7 @@ export function groupByRoom({
     const work = rooms.get(key) ?? {
       key,
       room: room && roomSchema.parse(room),
+      zoneId: zonesById.get(key)?.id,
       lines: [],
     };
     work.lines.push(line);

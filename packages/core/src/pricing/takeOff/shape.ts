@@ -14,7 +14,7 @@ export interface Shape {
   isHeightKnown: boolean;
 }
 
-const TYPICAL_HEIGHT_M = 2.5;
+export const TYPICAL_HEIGHT_M = 2.5;
 
 export const TYPICAL_AREAS_M2: Record<RoomType, number> = {
   bathroom: 5,

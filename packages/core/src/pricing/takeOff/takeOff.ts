@@ -7,7 +7,7 @@ import { MEASURES } from './measures';
 import { givenArea, shapeOf, type MeasuredRoom } from './shape';
 import { assumed, known } from './terms';
 
-export { TYPICAL_AREAS_M2, type MeasuredRoom } from './shape';
+export { TYPICAL_AREAS_M2, TYPICAL_HEIGHT_M, type MeasuredRoom } from './shape';
 
 export interface TakeOff {
   quantity: number;
