@@ -4,6 +4,10 @@ export {
   type NewLine,
 } from './application/addLines';
 export { AddLineUseCase } from './application/AddLineUseCase';
+export { AcceptSuggestionUseCase } from './application/AcceptSuggestionUseCase';
+export { AddRoomUseCase } from './application/AddRoomUseCase';
+export { DeleteLineUseCase } from './application/DeleteLineUseCase';
+export { DismissFindingUseCase } from './application/DismissFindingUseCase';
 export { EditLineUseCase } from './application/EditLineUseCase';
 export { SetQualityOfAllUseCase } from './application/SetQualityOfAllUseCase';
 export { DraftLineSheet } from './components/DraftLineSheet';
@@ -12,6 +16,4 @@ export { QualityPicker } from './components/QualityPicker';
 export { TotalsTable } from './components/TotalsTable';
 export { estimateStrings } from './locales/strings';
 export { EstimateScreen } from './screens/EstimateScreen';
-export function AddRoomScreen(): null {
-  return null;
-}
+export { AddRoomScreen } from './screens/AddRoomScreen';

@@ -1,5 +1,9 @@
 import {
+  AcceptSuggestionUseCase,
   AddLineUseCase,
+  AddRoomUseCase,
+  DeleteLineUseCase,
+  DismissFindingUseCase,
   EditLineUseCase,
   SetQualityOfAllUseCase,
 } from '../../../features/estimate';
@@ -8,6 +12,16 @@ import type { Provide } from '../Provide';
 
 export function provideEstimate(provide: Provide): void {
   provide(AddLineUseCase, get => new AddLineUseCase(get(RECORDS)));
+  provide(
+    AcceptSuggestionUseCase,
+    get => new AcceptSuggestionUseCase(get(RECORDS)),
+  );
+  provide(AddRoomUseCase, get => new AddRoomUseCase(get(RECORDS)));
+  provide(DeleteLineUseCase, get => new DeleteLineUseCase(get(RECORDS)));
+  provide(
+    DismissFindingUseCase,
+    get => new DismissFindingUseCase(get(RECORDS)),
+  );
   provide(EditLineUseCase, get => new EditLineUseCase(get(RECORDS)));
   provide(
     SetQualityOfAllUseCase,

@@ -5,6 +5,7 @@ import {
   CachedPriceBook,
   LoadPricingContextUseCase,
   PRICE_BOOK,
+  SaveMyPriceUseCase,
 } from '../../../features/prices';
 import { CONNECTION, RECORDS } from '../../../shared/application/tokens';
 import { ApiClient } from '../../../shared/infrastructure/api/ApiClient';
@@ -23,6 +24,7 @@ export function providePrices(provide: Provide): void {
     LoadPricingContextUseCase,
     get => new LoadPricingContextUseCase(get(PRICE_BOOK), get(RECORDS)),
   );
+  provide(SaveMyPriceUseCase, get => new SaveMyPriceUseCase(get(RECORDS)));
 }
 
 /** Keeps the phone's price book current, until the function that it returns is called. */

@@ -82,6 +82,12 @@ export function packageIdAt(
   );
 }
 
+export function checkLineCount(count: number): void {
+  if (count > LIMITS.linesPerProject) {
+    throw new AppError('too_many_lines');
+  }
+}
+
 /** The one way in which lines join a project, whichever mode they come from. */
 export function addLines(
   editor: RecordEditor,
@@ -92,9 +98,7 @@ export function addLines(
   const missing = newLines.filter(
     ({ id }) => !id || !editor.find('lineItem', id),
   );
-  if (lines.length + missing.length > LIMITS.linesPerProject) {
-    throw new AppError('too_many_lines');
-  }
+  checkLineCount(lines.length + missing.length);
   const firstOrder = nextOrder(lines);
   missing.forEach(({ line, id, ...destination }, index) => {
     const packageId = packageIdAt(editor, destination, line.trade, language);

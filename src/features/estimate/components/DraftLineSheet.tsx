@@ -8,6 +8,7 @@ import { LineFormFooter } from './LineFormFooter';
 
 interface Props {
   line: LineDraft;
+  title?: string;
   saveLabel: string;
   onSave: (changes: Partial<LineDraft>) => Promise<void>;
   onClose: () => void;
@@ -16,6 +17,7 @@ interface Props {
 /** Edits a line that is not in the estimate yet. */
 export function DraftLineSheet({
   line,
+  title,
   saveLabel,
   onSave,
   onClose,
@@ -29,7 +31,7 @@ export function DraftLineSheet({
   );
   return (
     <Sheet
-      title={t('estimate.editLine')}
+      title={title ?? t('estimate.editLine')}
       hasUnsavedInput={form.isDirty}
       onClose={onClose}
       footer={footer}

@@ -1,17 +1,52 @@
 import type { LineItem } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import type { EstimateRow } from '../domain/estimateRows';
+import type { Finding } from '../domain/findings';
+import type { Review } from '../hooks/useReview';
 import { GroupRow, SectionRow } from './HeadingRows';
 import { LineRow } from './LineRow';
+import { DoubledCard } from './review/DoubledCard';
+import { SuggestedCard } from './review/SuggestedCard';
+import { UnpricedCard } from './review/UnpricedCard';
 
 interface Props {
-  row: EstimateRow;
+  row: EstimateRow | Finding;
+  review: Review;
   onPressLine: (line: LineItem) => void;
 }
 
 /** Hands each kind of row plain values, so that an edit renders only the rows that it changed. */
-export function EstimateListRow({ row, onPressLine }: Props): ReactElement {
+export function EstimateListRow({
+  row,
+  review,
+  onPressLine,
+}: Props): ReactElement {
   switch (row.kind) {
+    case 'suggested':
+      return (
+        <SuggestedCard
+          suggestion={row.suggestion}
+          onAccept={() => review.accept(row.key)}
+          onDismiss={() => review.dismiss(row.key)}
+        />
+      );
+    case 'doubled':
+      return (
+        <DoubledCard
+          reason={row.reason}
+          lines={row.lines}
+          onPressLine={onPressLine}
+          onDismiss={() => review.dismiss(row.key)}
+        />
+      );
+    case 'unpriced':
+      return (
+        <UnpricedCard
+          line={row.line}
+          zoneName={row.zoneName}
+          onPrice={() => onPressLine(row.line)}
+        />
+      );
     case 'section':
       return <SectionRow name={row.name} subtotal={row.subtotal} />;
     case 'group':

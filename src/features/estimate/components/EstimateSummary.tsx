@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Notice, useFormatter } from '../../../shared/ui';
+import { Chip } from '../../../shared/ui';
 import { GROUPINGS } from '../domain/estimateRows';
 import type { EstimateViewModel } from '../hooks/useEstimateScreen';
-import { QualityPicker } from './QualityPicker';
+import { OverallQuality } from './OverallQuality';
+import { ReviewToggle } from './review/ReviewToggle';
 
 /** What stands above the lines. */
 export function EstimateSummary({
@@ -13,23 +14,11 @@ export function EstimateSummary({
   estimate: EstimateViewModel;
 }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormatter();
-  const hasLines = estimate.rows.length > 0;
+  const { hasPricedLines, review } = estimate;
   return (
     <View className="gap-3">
-      {hasLines && (
-        <QualityPicker
-          selected={estimate.sharedQuality}
-          onSelect={estimate.askToSetQuality}
-          figureAt={quality => format.roundMoney(estimate.totalAt(quality))}
-        />
-      )}
-      {estimate.unpricedCount > 0 && (
-        <Notice
-          message={t('estimate.leftToPrice', { count: estimate.unpricedCount })}
-        />
-      )}
-      {hasLines && (
+      {hasPricedLines && <OverallQuality />}
+      {hasPricedLines && (
         <View role="radiogroup" className="flex-row flex-wrap gap-2">
           {GROUPINGS.map(grouping => (
             <Chip
@@ -41,6 +30,7 @@ export function EstimateSummary({
           ))}
         </View>
       )}
+      {review.findings.length > 0 && <ReviewToggle review={review} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { priceAt, QUALITIES, QUALITY_NAMES, UNITS } from '@aplomb/core';
+import { priceAt, QUALITIES, UNITS } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import {
   Text,
   useFormatter,
 } from '../../../shared/ui';
+import { PriceField, SaveAsMyPrice } from '../../prices';
 import type { LineForm } from '../hooks/useLineForm';
 import { PriceSource, QuantityWorking } from './LineSources';
 import { QualityPicker } from './QualityPicker';
@@ -52,7 +53,7 @@ export function LineFields({ form }: { form: LineForm }): ReactElement {
           label={t('estimate.form.unit')}
           choices={UNITS.map(value => ({ value, label: format.unit(value) }))}
           selected={typed.unit}
-          onSelect={unit => form.setValue('unit', unit, { shouldDirty: true })}
+          onSelect={form.chooseUnit}
         />
       </FieldRow>
       {preview?.working && <QuantityWorking line={preview} />}
@@ -72,26 +73,12 @@ export function LineFields({ form }: { form: LineForm }): ReactElement {
       </View>
       {shownLevels.map(level => (
         <FieldRow key={level}>
-          <FormField
+          <PriceField
             control={control}
             name={`prices.${level}`}
-            label={t('estimate.form.price', {
-              quality: QUALITY_NAMES[level][format.language],
-            })}
-            placeholder={
-              preview &&
-              format.forInput(
-                format.convert.shownPrice(
-                  priceAt(preview, level),
-                  preview.unit,
-                ),
-              )
-            }
-            suffix={
-              typed.unit === 'lump' ? '€' : `€/${format.unit(typed.unit)}`
-            }
-            inputMode="decimal"
-            selectTextOnFocus
+            level={level}
+            unit={typed.unit}
+            preview={preview}
           />
           <FormField
             control={control}
@@ -102,6 +89,7 @@ export function LineFields({ form }: { form: LineForm }): ReactElement {
         </FieldRow>
       ))}
       {preview && <PriceSource line={preview} />}
+      {preview && <SaveAsMyPrice line={preview} />}
     </>
   );
 }

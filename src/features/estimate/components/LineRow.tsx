@@ -2,7 +2,6 @@ import {
   hasPricesOutOfOrder,
   lineTotal,
   QUALITY_NAMES,
-  unitPrice,
   type LineItem,
   type Priced,
 } from '@aplomb/core';
@@ -10,6 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Amount, Pill, Text, useFormatter } from '../../../shared/ui';
+import { LineFigures, PriceAdjustments } from './LineSources';
 
 const QUALITY_TONES = {
   economy: 'success',
@@ -56,10 +56,10 @@ function PressableLine({
         </Text>
       ) : null}
       <View className="flex-row flex-wrap items-center gap-1.5">
-        <Amount size="sm" weight="regular" tone="muted" className="grow">
-          {format.quantity(line.quantity, line.unit)} ×{' '}
-          {format.unitPrice(unitPrice(line), line.unit)}
-        </Amount>
+        <LineFigures line={line} />
+        {line.priceOrigin?.kind === 'mine' && (
+          <Pill tone="accent" label={t('prices.mine.title')} />
+        )}
         {line.priceOrigin?.kind === 'ai' && (
           <Pill tone="warning" label={t('estimate.aiPrice')} />
         )}
@@ -71,6 +71,7 @@ function PressableLine({
           label={QUALITY_NAMES[line.quality][format.language]}
         />
       </View>
+      <PriceAdjustments line={line} />
     </Pressable>
   );
 }

@@ -1,15 +1,50 @@
 import {
+  describeAdjustments,
   describePriceOrigin,
   describeWorking,
   hasPricesOutOfOrder,
   isPriced,
+  unitPrice,
   type LineDraft,
+  type Priced,
 } from '@aplomb/core';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Amount, Icon, Notice, Text, useFormatter } from '../../../shared/ui';
+
+/** "18 m² × €80.00" */
+export function LineFigures({
+  line,
+}: {
+  line: Priced<LineDraft>;
+}): ReactElement {
+  const format = useFormatter();
+  return (
+    <Amount size="sm" weight="regular" tone="muted" className="grow">
+      {format.quantity(line.quantity, line.unit)} ×{' '}
+      {format.unitPrice(unitPrice(line), line.unit)}
+    </Amount>
+  );
+}
+
+/** What the place and the site added to a line's prices, if anything. */
+export function PriceAdjustments({
+  line: { priceOrigin },
+}: {
+  line: LineDraft;
+}): ReactElement | null {
+  const format = useFormatter();
+  if (!priceOrigin?.adjustments?.length) {
+    return null;
+  }
+  return (
+    <Text size="xs" tone="muted">
+      {describeAdjustments(priceOrigin, format)}
+    </Text>
+  );
+}
 
 /** A line's quantity, and how it was reached. */
 export function QuantityWorking({ line }: { line: LineDraft }): ReactElement {
@@ -40,7 +75,7 @@ export function PriceSource({ line }: { line: LineDraft }): ReactElement {
         </Text>
       )}
       {isPriced(line) && hasPricesOutOfOrder(line) && (
-        <Notice message={t('estimate.pricesOutOfOrder')} />
+        <Notice message={t('prices.outOfOrder')} />
       )}
     </>
   );

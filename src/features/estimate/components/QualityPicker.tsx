@@ -7,7 +7,7 @@ interface Props {
   selected: Quality | undefined;
   onSelect: (quality: Quality) => void;
   /** The figure shown under each level. */
-  figureAt: (quality: Quality) => string | undefined;
+  figureAt?: (quality: Quality) => string | undefined;
 }
 
 export function QualityPicker({
@@ -20,7 +20,7 @@ export function QualityPicker({
   const choices = QUALITIES.map(value => ({
     value,
     label: QUALITY_NAMES[value][language],
-    detail: figureAt(value),
+    detail: figureAt?.(value),
   }));
   return (
     <Segmented

@@ -1,13 +1,12 @@
 import {
   isPriced,
+  LIMITS,
   lineDraftSchema,
-  priceAt,
   QUALITIES,
   qualityChange,
   type Formatter,
   type LineDraft,
   type Quality,
-  type ThreePrices,
   type Unit,
 } from '@aplomb/core';
 import { z } from 'zod';
@@ -16,6 +15,16 @@ import {
   numberField,
   optionalTextField,
 } from '../../../shared/ui/forms/fields';
+import {
+  perQuality,
+  readPrices,
+  toTypedPrices,
+  typedPricesSchema,
+  withAllLevels,
+  type CheckedPrices,
+  type TypedPrices,
+} from '../../prices';
+import { quantityRule } from './quantityRule';
 
 /** A line as its form holds it: text, in the user's units. */
 export interface TypedLine {
@@ -24,165 +33,107 @@ export interface TypedLine {
   quantity: string;
   unit: Unit;
   quality: Quality;
-  prices: Record<Quality, string>;
+  prices: TypedPrices;
   brands: Record<Quality, string>;
 }
 
-/** The same once its numbers are read. They are still in the user's units. */
+/** The same once its numbers are read, in stored units. */
 export interface CheckedLine extends Omit<
   TypedLine,
   'quantity' | 'prices' | 'brands'
 > {
   quantity: number;
-  prices: Record<Quality, number | undefined>;
+  prices: CheckedPrices;
   brands: Record<Quality, string | undefined>;
 }
 
-function perQuality<Value>(
-  valueAt: (quality: Quality) => Value,
-): Record<Quality, Value> {
-  return {
-    economy: valueAt('economy'),
-    standard: valueAt('standard'),
-    premium: valueAt('premium'),
-  };
+type LineSchema = z.ZodType<CheckedLine, TypedLine>;
+
+/** The rules of a line that is measured in `unit`. */
+export function typedLineSchema(unit: Unit, format: Formatter): LineSchema {
+  const stored = lineDraftSchema.shape;
+  return z.object({
+    label: stored.label,
+    description: stored.description.unwrap(),
+    quantity: numberField(
+      quantityRule(LIMITS.quantity, unit, format),
+      format.unit(unit),
+    ),
+    unit: stored.unit,
+    quality: stored.quality,
+    prices: typedPricesSchema(unit, format),
+    brands: z.object(perQuality(() => optionalTextField(stored.brand))),
+  });
 }
 
-const { label, quantity, unit, quality, unitPriceMid, brand, description } =
-  lineDraftSchema.shape;
-
-export const typedLineSchema: z.ZodType<CheckedLine, TypedLine> = z
-  .object({
-    label,
-    description: description.unwrap(),
-    quantity: numberField(quantity),
-    unit,
-    quality,
-    prices: z.object(perQuality(() => numberField(unitPriceMid))),
-    brands: z.object(perQuality(() => optionalTextField(brand))),
-  })
-  .check(({ value, issues }) => {
-    if (QUALITIES.every(level => value.prices[level] === undefined)) {
-      issues.push({
-        code: 'custom',
-        input: undefined,
-        path: ['prices', value.quality],
-      });
+export function withPriceRequired(schema: LineSchema): LineSchema {
+  return schema.check(({ value, issues }) => {
+    if (!withAllLevels(value.prices)) {
+      const path = ['prices', value.quality];
+      issues.push({ code: 'custom', input: undefined, path });
     }
   });
+}
 
 export function toTypedLine(line: LineDraft, format: Formatter): TypedLine {
-  const hasOnePrice =
-    line.unitPriceLow === line.unitPriceMid &&
-    line.unitPriceMid === line.unitPriceHigh;
-
-  function typedPrice(level: Quality): string {
-    // One price for all levels shows once, so that changing it changes them all.
-    const isShown = isPriced(line) && (!hasOnePrice || level === line.quality);
-    return isShown
-      ? format.forInput(
-          format.convert.shownPrice(priceAt(line, level), line.unit),
-        )
-      : '';
-  }
-
+  const { label, description, quantity, unit, quality } = line;
+  const prices = isPriced(line) ? line : undefined;
   return {
-    label: line.label,
-    description: line.description,
-    quantity: format.forInput(
-      format.convert.shownQuantity(line.quantity, line.unit),
-    ),
-    unit: line.unit,
-    quality: line.quality,
-    prices: perQuality(typedPrice),
+    label,
+    description,
+    quantity: format.forInput(format.convert.shownQuantity(quantity, unit)),
+    unit,
+    quality,
+    prices: toTypedPrices(prices, quality, unit, format),
     brands: perQuality(
       level =>
-        (level === line.quality
-          ? line.brand
-          : qualityChange(line, level).brand) ?? '',
+        (level === quality ? line : qualityChange(line, level)).brand ?? '',
     ),
   };
 }
 
-/** A level left empty takes the price of its neighbour. */
-function withAllLevels({
-  economy,
-  standard,
-  premium,
-}: CheckedLine['prices']): Partial<ThreePrices> {
-  const middle = standard ?? economy ?? premium;
-  return {
-    unitPriceLow: economy ?? middle,
-    unitPriceMid: middle,
-    unitPriceHigh: premium ?? middle,
-  };
-}
-
-function figureChanges(
+function priceChanges(
   line: LineDraft,
   typed: TypedLine,
   format: Formatter,
 ): Partial<LineDraft> {
-  const opening = toTypedLine(line, format);
-  const checked = typedLineSchema.parse(typed);
-  const hasSameUnit = typed.unit === opening.unit;
-
-  // A figure whose text is untouched keeps its stored value, which the text may only approximate.
-  const storedPrices = perQuality(level => {
-    const shown = checked.prices[level];
-    const isUntouched =
-      hasSameUnit && typed.prices[level] === opening.prices[level];
-    return (
-      shown &&
-      (isUntouched && isPriced(line)
-        ? priceAt(line, level)
-        : format.convert.storedPrice(shown, typed.unit))
-    );
-  });
-  const prices = changedFields(line, withAllLevels(storedPrices));
-  const hasNewPrices = Object.keys(prices).length > 0 || !hasSameUnit;
-  const hasNewQuantity = typed.quantity !== opening.quantity || !hasSameUnit;
-
-  return {
-    ...(hasNewPrices && { ...prices, priceOrigin: { kind: 'typed' } }),
-    ...(hasNewQuantity && {
-      quantity: format.convert.storedQuantity(checked.quantity, typed.unit),
-      unit: typed.unit,
-      working: undefined,
-    }),
-  };
-}
-
-function wordingChanges(
-  line: LineDraft,
-  typed: TypedLine,
-  format: Formatter,
-): Partial<LineDraft> {
-  const opening = toTypedLine(line, format);
-  const checked = typedLineSchema.parse(typed);
-  const hasNewBrands = QUALITIES.some(
-    level => typed.brands[level] !== opening.brands[level],
-  );
-  const brands = Object.fromEntries(
-    Object.entries(checked.brands).filter(([, name]) => name),
-  );
-  return changedFields(line, {
-    label: checked.label,
-    description: checked.description,
-    quality: checked.quality,
-    brand: checked.brands[checked.quality],
-    ...(hasNewBrands && { brands }),
-  });
+  const hasSameUnit = typed.unit === line.unit;
+  const opening = hasSameUnit && isPriced(line) ? line : undefined;
+  const prices = readPrices(typed.prices, opening, typed.unit, format);
+  if (!prices) {
+    return {};
+  }
+  const changes = changedFields(line, prices);
+  return hasSameUnit && Object.keys(changes).length === 0
+    ? {}
+    : { ...changes, priceOrigin: { kind: 'typed' } };
 }
 
 /** What a valid form changes in the line that it opened with, in stored units. */
 export function lineChanges(
   line: LineDraft,
   typed: TypedLine,
+  { label, description, quantity, unit, quality, brands }: CheckedLine,
   format: Formatter,
 ): Partial<LineDraft> {
+  const opening = toTypedLine(line, format);
+  const hasNewBrands = QUALITIES.some(
+    level => typed.brands[level] !== opening.brands[level],
+  );
+  const namedBrands = Object.entries(brands).filter(([, name]) => name);
+  // An untouched quantity keeps its stored value, which the text may only approximate.
+  const hasNewQuantity =
+    typed.quantity !== opening.quantity || unit !== opening.unit;
+
   return {
-    ...wordingChanges(line, typed, format),
-    ...figureChanges(line, typed, format),
+    ...changedFields(line, {
+      label,
+      description,
+      quality,
+      brand: brands[quality],
+      ...(hasNewBrands && { brands: Object.fromEntries(namedBrands) }),
+    }),
+    ...(hasNewQuantity && { quantity, unit, working: undefined }),
+    ...priceChanges(line, typed, format),
   };
 }

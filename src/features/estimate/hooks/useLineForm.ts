@@ -1,5 +1,5 @@
-import { isPriced, type LineDraft, type Priced } from '@aplomb/core';
-import { useState } from 'react';
+import { isPriced, type LineDraft, type Priced, type Unit } from '@aplomb/core';
+import { useMemo, useState } from 'react';
 import {
   useCheckedForm,
   useFormatter,
@@ -9,6 +9,7 @@ import {
   lineChanges,
   toTypedLine,
   typedLineSchema,
+  withPriceRequired,
   type CheckedLine,
   type TypedLine,
 } from '../domain/typedLine';
@@ -17,29 +18,44 @@ export interface LineForm extends CheckedForm<TypedLine, CheckedLine> {
   typed: TypedLine;
   /** The line as it would be saved, while its figures can be read. */
   preview?: Priced<LineDraft>;
+  chooseUnit: (unit: Unit) => void;
   /** A press handler that checks the form, and hands `save` the fields that changed. */
   saveWith(save: (changes: Partial<LineDraft>) => Promise<void>): () => void;
 }
 
-export function useLineForm(line: LineDraft): LineForm {
+/** An item that is still to be priced may be saved without a price, unless `isPriceRequired`. */
+export function useLineForm(
+  line: LineDraft,
+  isPriceRequired: boolean = isPriced(line),
+): LineForm {
   const format = useFormatter();
   const [opening] = useState(line);
-  const form = useCheckedForm(typedLineSchema, toTypedLine(opening, format));
+  const [unit, setUnit] = useState(line.unit);
+  const schema = useMemo(() => {
+    const rules = typedLineSchema(unit, format);
+    return isPriceRequired ? withPriceRequired(rules) : rules;
+  }, [unit, format, isPriceRequired]);
+  const form = useCheckedForm(schema, toTypedLine(opening, format));
   const typed = form.watch();
 
   // The total needs no label, so it shows before one is typed.
-  const figures = { ...typed, label: '-' };
-  const preview = typedLineSchema.safeParse(figures).success
-    ? { ...opening, ...lineChanges(opening, figures, format) }
-    : undefined;
+  const figures = schema.safeParse({ ...typed, label: '-' }).data;
+  const preview = figures && {
+    ...opening,
+    ...lineChanges(opening, typed, figures, format),
+  };
 
   return {
     ...form,
     typed,
     preview: preview && isPriced(preview) ? preview : undefined,
+    chooseUnit: chosen => {
+      setUnit(chosen);
+      form.setValue('unit', chosen, { shouldDirty: true });
+    },
     saveWith: save =>
-      form.submitWith(() =>
-        save(lineChanges(opening, form.getValues(), format)),
+      form.submitWith(checked =>
+        save(lineChanges(opening, form.getValues(), checked, format)),
       ),
   };
 }

@@ -1,19 +1,15 @@
-import type { LineDraft, LineItem } from '@aplomb/core';
+import { isPriced, type LineDraft, type LineItem } from '@aplomb/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as randomId } from 'uuid';
-import { RECORDS } from '../../../shared/application/tokens';
-import {
-  useFormatter,
-  useOpenProject,
-  useService,
-  useToast,
-} from '../../../shared/ui';
+import { useFormatter, useOpenProject, useService } from '../../../shared/ui';
 import { AddLineUseCase } from '../application/AddLineUseCase';
+import { DeleteLineUseCase } from '../application/DeleteLineUseCase';
 import { EditLineUseCase } from '../application/EditLineUseCase';
 import { useLineForm, type LineForm } from './useLineForm';
 import { usePlacement, type Placement } from './usePlacement';
+import { useUndoToast } from './useUndoToast';
 
 const BLANK_LINE: LineDraft = {
   label: '',
@@ -38,25 +34,22 @@ export function useLineSheet(
 ): LineSheetViewModel {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const showToast = useToast();
+  const offerUndo = useUndoToast();
   const project = useOpenProject();
-  const records = useService(RECORDS);
+  const deleteLine = useService(DeleteLineUseCase);
   const addLine = useService(AddLineUseCase);
   const editLine = useService(EditLineUseCase);
-  const form = useLineForm(line ?? BLANK_LINE);
+  const isPriceRequired = !line || isPriced(line);
+  const form = useLineForm(line ?? BLANK_LINE, isPriceRequired);
   const placement = usePlacement(line);
   const [id] = useState(() => line?.id ?? randomId());
 
-  const restoration = useMutation({
-    mutationFn: () => records.edit(project.id, editor => editor.restore(id)),
-  });
   const removal = useMutation({
-    mutationFn: () => records.edit(project.id, editor => editor.remove(id)),
+    mutationFn: () => deleteLine.execute(project.id, id),
     onSuccess: () =>
-      showToast({
-        message: t('estimate.lineDeleted', { label: line?.label }),
-        action: { label: t('common.undo'), onPress: restoration.mutate },
-      }),
+      offerUndo(t('estimate.lineDeleted', { label: line?.label }), () =>
+        deleteLine.undo(project.id, id),
+      ),
     onSettled: close,
   });
 

@@ -5,9 +5,12 @@ import {
   tradeFinder,
   TRADES,
   tradeSchema,
+  type Language,
   type LineItem,
   type Trade,
+  type Zone,
 } from '@aplomb/core';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,25 +20,34 @@ import {
 } from '../../../shared/ui';
 import type { Destination } from '../application/addLines';
 
-const GENERAL = 'general';
+export const GENERAL = 'general';
 const NEW_ZONE = 'new';
 
+/** The props of a `SelectField`. */
+export interface Selection {
+  choices: Choice<string>[];
+  selected: string;
+  onSelect: (value: string) => void;
+}
+
 export interface Placement {
-  zone: {
-    choices: Choice<string>[];
-    selected: string;
-    onSelect: (value: string) => void;
-  };
+  zone: Selection;
   /** The zone's packages, then the trades that have none there yet. */
-  workPackage: {
-    choices: Choice<string>[];
-    selected: string;
-    onSelect: (value: string) => void;
-  };
+  workPackage: Selection;
   newZoneName?: { value: string; onChangeText: (text: string) => void };
   hasChanged: boolean;
   destination: Destination;
   trade: Trade;
+}
+
+export function zoneChoices(
+  zones: Zone[],
+  language: Language,
+): Choice<string>[] {
+  return [
+    ...inOrder(zones).map(({ id, name }) => ({ value: id, label: name })),
+    { value: GENERAL, label: GENERAL_NAME[language] },
+  ];
 }
 
 /** The zone and package fields of a line's form. */
@@ -83,8 +95,7 @@ export function usePlacement(line?: LineItem): Placement {
   return {
     zone: {
       choices: [
-        ...inOrder(zones).map(({ id, name }) => ({ value: id, label: name })),
-        { value: GENERAL, label: GENERAL_NAME[language] },
+        ...zoneChoices(zones, language),
         { value: NEW_ZONE, label: t('estimate.form.newZone') },
       ],
       selected: chosen.zoneKey,
@@ -104,7 +115,7 @@ export function usePlacement(line?: LineItem): Placement {
     newZoneName: isNewZone
       ? { value: newZoneName, onChangeText: setNewZoneName }
       : undefined,
-    hasChanged: chosen !== opening,
+    hasChanged: !isEqual(chosen, opening),
     destination: { packageId: workPackage?.id, zoneId: zone?.id, room },
     trade: chosen.trade,
   };

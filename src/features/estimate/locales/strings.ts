@@ -1,4 +1,9 @@
+import { addingStrings } from './adding';
+import { checkStrings } from './checks';
+
 const en = {
+  ...addingStrings.en,
+  checks: checkStrings.en,
   title: 'Estimate',
   add: 'Add to the estimate',
   newLine: 'New line',
@@ -6,7 +11,7 @@ const en = {
   lineDeleted: '“{{label}}” deleted',
   empty: {
     title: 'No lines yet',
-    message: 'Add work yourself, or describe it to the assistant.',
+    message: 'Add a room in a few taps, or describe the work to the assistant.',
     action: 'Add work',
   },
   groupings: { zone: 'By zone', trade: 'By trade' },
@@ -16,8 +21,6 @@ const en = {
   brand: '{{brand}} or equivalent',
   aiPrice: 'AI price',
   review: 'To review',
-  pricesOutOfOrder:
-    'Review these prices: they should rise from economy to premium.',
   leftToPrice_one: '{{count}} item is left to price, and is not in the total.',
   leftToPrice_other:
     '{{count}} items are left to price, and are not in the total.',
@@ -33,7 +36,6 @@ const en = {
     quantity: 'Quantity',
     unit: 'Unit',
     quality: 'Quality',
-    price: '{{quality}} price',
     brand: 'Brand',
     zone: 'Zone',
     package: 'Package',
@@ -44,6 +46,8 @@ const en = {
 };
 
 const fr: typeof en = {
+  ...addingStrings.fr,
+  checks: checkStrings.fr,
   title: 'Estimation',
   add: 'Ajouter à l’estimation',
   newLine: 'Nouvelle ligne',
@@ -51,7 +55,8 @@ const fr: typeof en = {
   lineDeleted: 'Ligne « {{label}} » supprimée',
   empty: {
     title: 'Aucune ligne',
-    message: 'Ajoutez des travaux vous-même, ou décrivez-les à l’assistant.',
+    message:
+      'Ajoutez une pièce en quelques gestes, ou décrivez les travaux à l’assistant.',
     action: 'Ajouter des travaux',
   },
   groupings: { zone: 'Par zone', trade: 'Par métier' },
@@ -61,8 +66,6 @@ const fr: typeof en = {
   brand: '{{brand}} ou équivalent',
   aiPrice: 'Prix IA',
   review: 'À vérifier',
-  pricesOutOfOrder:
-    'Vérifiez ces prix : ils devraient croître de la gamme éco à la gamme premium.',
   leftToPrice_one:
     '{{count}} poste reste à chiffrer et n’est pas dans le total.',
   leftToPrice_other:
@@ -79,7 +82,6 @@ const fr: typeof en = {
     quantity: 'Quantité',
     unit: 'Unité',
     quality: 'Gamme',
-    price: 'Prix {{quality}}',
     brand: 'Marque',
     zone: 'Zone',
     package: 'Lot',

@@ -1,4 +1,3 @@
-import { QUALITY_NAMES } from '@aplomb/core';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -7,7 +6,6 @@ import { FlatList } from 'react-native';
 import {
   BackHeader,
   Button,
-  ConfirmSheet,
   CONTENT_COLUMN,
   EmptyState,
   IconButton,
@@ -16,6 +14,7 @@ import {
   useFormatter,
 } from '../../../shared/ui';
 import { ExportButtons } from '../../export';
+import { AddSheet } from '../components/add/AddSheet';
 import { EstimateListRow } from '../components/EstimateListRow';
 import { EstimateSummary } from '../components/EstimateSummary';
 import { LineSheet } from '../components/LineSheet';
@@ -35,7 +34,7 @@ export function EstimateScreen(): ReactElement {
         <IconButton
           icon={Plus}
           label={t('estimate.add')}
-          onPress={estimate.addLine}
+          onPress={estimate.addWork}
         />
       }
     />
@@ -55,7 +54,7 @@ export function EstimateScreen(): ReactElement {
       <Button
         icon={Plus}
         label={t('estimate.empty.action')}
-        onPress={estimate.addLine}
+        onPress={estimate.addWork}
       />
     </EmptyState>
   );
@@ -66,7 +65,11 @@ export function EstimateScreen(): ReactElement {
         {...estimate.refresh}
         data={estimate.rows}
         renderItem={({ item }) => (
-          <EstimateListRow row={item} onPressLine={estimate.editLine} />
+          <EstimateListRow
+            row={item}
+            review={estimate.review}
+            onPressLine={estimate.editLine}
+          />
         )}
         ListHeaderComponent={<EstimateSummary estimate={estimate} />}
         ListEmptyComponent={emptyState}
@@ -76,19 +79,7 @@ export function EstimateScreen(): ReactElement {
       {sheet?.kind === 'line' && (
         <LineSheet line={sheet.line} onClose={estimate.closeSheet} />
       )}
-      {sheet?.kind === 'quality' && (
-        <ConfirmSheet
-          title={t('estimate.setQuality.title', {
-            quality: QUALITY_NAMES[sheet.quality][format.language],
-          })}
-          message={t('estimate.setQuality.message', {
-            total: format.money(estimate.totalAt(sheet.quality)),
-          })}
-          confirmLabel={t('estimate.setQuality.confirm')}
-          onConfirm={() => estimate.setQuality(sheet.quality)}
-          onClose={estimate.closeSheet}
-        />
-      )}
+      {sheet?.kind === 'add' && <AddSheet onClose={estimate.closeSheet} />}
     </Screen>
   );
 }
