@@ -1,7 +1,19 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { syncedRecordSchema } from '../records';
+import { CLOCK_TOLERANCE_MS, LIMITS } from '../limits';
+import { syncedRecordSchema, type SyncedRecord } from '../records';
 import { errorReplySchema } from './errors';
+
+/** The merge rule, on the phone and on the server: only a strictly later stamp wins. */
+export function supersedes(
+  challenger: SyncedRecord,
+  standing: SyncedRecord,
+): boolean {
+  return challenger.updatedAt > standing.updatedAt;
+}
+
+export function isTooFarAhead(stamp: string, serverTime: number): boolean {
+  return Date.parse(stamp) > serverTime + CLOCK_TOLERANCE_MS;
+}
 
 /** Each record is checked on its own, so that a bad one does not hold up the rest. */
 export const pushRequestSchema = z.object({

@@ -1,4 +1,9 @@
-import { idSchema, isTombstone, nextStamp } from '@aplomb/core';
+import {
+  idSchema,
+  isTombstone,
+  nextStamp,
+  timestampSchema,
+} from '@aplomb/core';
 import { and, eq } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
@@ -8,13 +13,20 @@ import type { ServerContext } from '../../shared/ServerContext';
 import { removeFiles } from '../files';
 import { writeRecords } from '../records';
 
-const payloadSchema = z.object({ ownerId: idSchema, projectId: idSchema });
+const deletionSchema = z.object({
+  ownerId: idSchema,
+  projectId: idSchema,
+  stamp: timestampSchema,
+});
+type Deletion = z.infer<typeof deletionSchema>;
 
-/** Leaves an empty tombstone in place of the project. False if a later edit brought the project back. */
+/**
+ * Leaves an empty tombstone in place of the project. False if the deletion no longer stands:
+ * an edit has brought the project back, or a later deletion has 10 s of its own to wait.
+ */
 function purgeRecords(
   db: Queryable,
-  ownerId: string,
-  projectId: string,
+  { ownerId, projectId, stamp }: Deletion,
 ): Promise<boolean> {
   return writeRecords(db, ownerId, async ({ tx, save }) => {
     const ofOwner = eq(records.ownerId, ownerId);
@@ -23,45 +35,45 @@ function purgeRecords(
       .from(records)
       .where(and(ofOwner, eq(records.id, projectId)));
     const project = row?.body;
-    if (!project?.deletedAt) {
+    if (project && isTombstone(project)) {
+      return true;
+    }
+    if (!project?.deletedAt || project.updatedAt !== stamp) {
       return false;
     }
-    if (!isTombstone(project)) {
-      const purgedAt = nextStamp(Date.now(), project.updatedAt);
-      await tx
-        .delete(records)
-        .where(and(ofOwner, eq(records.projectId, projectId)));
-      await save([
-        {
-          type: 'project',
-          id: projectId,
-          updatedAt: purgedAt,
-          deletedAt: project.deletedAt,
-          purgedAt,
-        },
-      ]);
-    }
+    const purgedAt = nextStamp(Date.now(), stamp);
+    await tx
+      .delete(records)
+      .where(and(ofOwner, eq(records.projectId, projectId)));
+    await save([
+      {
+        type: 'project',
+        id: projectId,
+        updatedAt: purgedAt,
+        deletedAt: project.deletedAt,
+        purgedAt,
+      },
+    ]);
     return true;
   });
 }
 
+/** Safe to run again: a second try removes the files that the first left. */
 export async function purgeProject(
   context: ServerContext,
-  ownerId: string,
-  projectId: string,
+  deletion: Deletion,
 ): Promise<void> {
+  const { ownerId, projectId } = deletion;
   const hasAccount =
     (await context.db.$count(users, eq(users.id, ownerId))) > 0;
-  if (hasAccount && (await purgeRecords(context.db, ownerId, projectId))) {
+  if (hasAccount && (await purgeRecords(context.db, deletion))) {
     await removeFiles(context, ownerId, eq(files.projectId, projectId));
   }
 }
 
 export function purgeTasks(context: ServerContext): TaskList {
   return {
-    purgeProject: payload => {
-      const { ownerId, projectId } = payloadSchema.parse(payload);
-      return purgeProject(context, ownerId, projectId);
-    },
+    purgeProject: payload =>
+      purgeProject(context, deletionSchema.parse(payload)),
   };
 }

@@ -2,6 +2,7 @@ import {
   isTombstone,
   LIMITS,
   parentProjectId,
+  supersedes,
   type AnyRecord,
   type SyncedRecord,
 } from '@aplomb/core';
@@ -64,7 +65,7 @@ export class RecordMerge {
         ),
       };
     }
-    if (current && current.updatedAt >= incoming.updatedAt) {
+    if (current && !supersedes(incoming, current)) {
       return { record: current };
     }
     if (incoming.type === 'lineItem') {

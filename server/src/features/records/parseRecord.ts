@@ -1,5 +1,5 @@
 import {
-  CLOCK_TOLERANCE_MS,
+  isTooFarAhead,
   LIMITS,
   recordSchema,
   type AnyRecord,
@@ -7,12 +7,27 @@ import {
 import { ApiError } from '../../shared/http/ApiError';
 
 /** PostgreSQL stores neither a NUL nor half of an emoji, and pasted text can hold both. */
-function storable(_key: string, value: unknown): unknown {
+function storableText(text: string): string {
+  return text.replace(/[\0\p{Surrogate}]/gu, found =>
+    found === '\0' ? '' : '\ufffd',
+  );
+}
+
+function storable(value: unknown): unknown {
   if (typeof value === 'string') {
-    return value.replaceAll('\0', '').replace(/\p{Surrogate}/gu, '\ufffd');
+    return storableText(value);
+  }
+  if (Array.isArray(value)) {
+    return value.map(storable);
+  }
+  if (typeof value !== 'object' || value === null) {
+    return value;
   }
   // A null field is an absent one.
-  return value ?? undefined;
+  const fields = Object.entries(value).filter(([, field]) => field !== null);
+  return Object.fromEntries(
+    fields.map(([name, field]) => [storableText(name), storable(field)]),
+  );
 }
 
 /** The checks that need nothing but the record. */
@@ -21,21 +36,20 @@ export function parseRecord(
   ownerId: string,
   now: Date,
 ): AnyRecord | ApiError {
-  const json = JSON.stringify(input ?? {}, storable);
-  if (json.length > LIMITS.recordCharacters) {
+  if (JSON.stringify(input).length > LIMITS.recordCharacters) {
     return new ApiError(
       'too_large',
       `A record holds at most ${LIMITS.recordCharacters} characters.`,
     );
   }
-  const { data: record, error } = recordSchema.safeParse(JSON.parse(json));
+  const { data: record, error } = recordSchema.safeParse(storable(input));
   if (error) {
     const problems = error.issues
       .slice(0, 5)
       .map(issue => `${issue.path.join('.')}: ${issue.message}`);
     return new ApiError('invalid_record', problems.join('; '));
   }
-  if (Date.parse(record.updatedAt) > now.getTime() + CLOCK_TOLERANCE_MS) {
+  if (isTooFarAhead(record.updatedAt, now.getTime())) {
     return new ApiError(
       'clock_ahead',
       "updatedAt is more than 5 minutes ahead of the server's clock.",

@@ -1,13 +1,25 @@
-import { LIMITS, type PullReply } from '@aplomb/core';
-import { and, eq, gt } from 'drizzle-orm';
+import {
+  BYTES_PER_MB,
+  LIMITS,
+  type PullReply,
+  type SyncedRecord,
+} from '@aplomb/core';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../shared/database/openDatabase';
-import { records, users } from '../../shared/database/schema';
+import { users } from '../../shared/database/schema';
 import { ApiError } from '../../shared/http/ApiError';
+import { existingOwner } from './existingOwner';
 
 /** A cursor is `<epoch>.<version>`. */
 const CURSOR = /^([0-9a-f-]{36})\.(\d{1,15})$/;
 
-function versionIn(cursor: string, currentEpoch: string): number {
+/** A page ends with the record that takes it past this, so that a slow line can fetch it in time. */
+const PAGE_BYTES = BYTES_PER_MB / 2;
+
+function versionIn(
+  cursor: string,
+  owner: { epoch: string; counter: number },
+): number {
   const [, epoch, version] = CURSOR.exec(cursor) ?? [];
   if (!epoch) {
     throw new ApiError(
@@ -15,7 +27,7 @@ function versionIn(cursor: string, currentEpoch: string): number {
       'since must be the cursor of an earlier reply.',
     );
   }
-  if (epoch !== currentEpoch) {
+  if (epoch !== owner.epoch || Number(version) > owner.counter) {
     throw new ApiError(
       'epoch_changed',
       'The server was restored from a backup. Push and pull everything.',
@@ -24,32 +36,53 @@ function versionIn(cursor: string, currentEpoch: string): number {
   return Number(version);
 }
 
+/** Walks from one version to the next, so that no record beyond the page is read. */
+async function selectPage(
+  db: Queryable,
+  ownerId: string,
+  sinceVersion: number,
+): Promise<{ body: SyncedRecord; version: string }[]> {
+  const { rows } = await db.execute<{
+    body: SyncedRecord;
+    version: string;
+  }>(sql`
+    with recursive page (body, version, place, bytes) as (
+      select null::jsonb, ${sinceVersion}::bigint, 0, 0
+      union all
+      select next.body, next.version, place + 1, bytes + octet_length(next.body::text)
+      from page, lateral (
+        select body, version from records
+        where owner_id = ${ownerId} and version > page.version
+        order by version limit 1
+      ) as next
+      where place < ${LIMITS.recordsPerCall} and bytes < ${PAGE_BYTES}
+    )
+    select body, version from page where place > 0 order by place`);
+  return rows;
+}
+
 /** One page of what was written after the cursor, oldest first. */
 export async function pullRecords(
   db: Queryable,
   ownerId: string,
   since?: string,
 ): Promise<PullReply> {
-  const [owner] = await db
-    .select({ epoch: users.syncEpoch })
-    .from(users)
-    .where(eq(users.id, ownerId));
-  if (!owner) {
-    throw new ApiError('unauthorized', 'This account no longer exists.');
-  }
-  const sinceVersion =
-    since && since !== '0' ? versionIn(since, owner.epoch) : 0;
-  const rows = await db
-    .select({ body: records.body, version: records.version })
-    .from(records)
-    .where(and(eq(records.ownerId, ownerId), gt(records.version, sinceVersion)))
-    .orderBy(records.version)
-    .limit(LIMITS.recordsPerCall + 1);
-  const page = rows.slice(0, LIMITS.recordsPerCall);
+  const owner = existingOwner(
+    await db
+      .select({ epoch: users.syncEpoch, counter: users.syncCounter })
+      .from(users)
+      .where(eq(users.id, ownerId)),
+  );
+  const sinceVersion = since && since !== '0' ? versionIn(since, owner) : 0;
+  const page =
+    sinceVersion < owner.counter
+      ? await selectPage(db, ownerId, sinceVersion)
+      : [];
+  const lastVersion = Number(page.at(-1)?.version ?? owner.counter);
   return {
     records: page.map(row => row.body),
-    cursor: `${owner.epoch}.${page.at(-1)?.version ?? sinceVersion}`,
-    hasMore: rows.length > page.length,
+    cursor: `${owner.epoch}.${lastVersion}`,
+    hasMore: lastVersion < owner.counter,
     serverTime: new Date().toISOString(),
   };
 }

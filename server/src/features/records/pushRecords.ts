@@ -1,97 +1,97 @@
-import {
-  parentProjectId,
-  UNDO_WINDOW_MS,
-  type AnyRecord,
-  type SyncedRecord,
-} from '@aplomb/core';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { parentProjectId, UNDO_WINDOW_MS, type AnyRecord } from '@aplomb/core';
 import type { Queryable } from '../../shared/database/openDatabase';
-import { records } from '../../shared/database/schema';
 import { ApiError } from '../../shared/http/ApiError';
 import { addJob } from '../../shared/jobs/addJob';
 import { parseRecord } from './parseRecord';
 import { addedLines, RecordMerge, type MergeOutcome } from './RecordMerge';
+import { prepareStatements, type Statements } from './statements';
 import { writeRecords } from './writeRecords';
 
-async function loadStanding(
-  tx: Queryable,
-  ownerId: string,
-  incoming: AnyRecord[],
-): Promise<Map<string, SyncedRecord>> {
-  const ids = new Set(
-    incoming.flatMap(record => [
-      record.id,
-      parentProjectId(record) ?? record.id,
-    ]),
-  );
-  const rows = await tx
-    .select({ body: records.body })
-    .from(records)
-    .where(and(eq(records.ownerId, ownerId), inArray(records.id, [...ids])));
-  return new Map(rows.map(({ body }) => [body.id, body]));
+type Parsed = AnyRecord | ApiError;
+
+interface Decision {
+  /** The decision holds for as long as the owner's counter has this value. */
+  counter: number;
+  outcomes: MergeOutcome[];
+  winners: AnyRecord[];
 }
 
-async function countLines(
-  tx: Queryable,
-  ownerId: string,
-  newLines: AnyRecord[],
-): Promise<Map<string, number>> {
-  const counts = new Map<string, number>();
-  for (const projectId of new Set(
-    newLines.flatMap(line => parentProjectId(line) ?? []),
-  )) {
-    const inProject = and(
-      eq(records.ownerId, ownerId),
-      eq(records.projectId, projectId),
-    );
-    counts.set(
-      projectId,
-      await tx.$count(
-        records,
-        and(inProject, eq(records.type, 'lineItem'), isNull(records.deletedAt)),
-      ),
-    );
-  }
-  return counts;
-}
-
-/** Stores the records that win, in one transaction, and gives an outcome for each input. */
-export function pushRecords(
-  db: Queryable,
+/** Stores the records that win, all or none, and gives an outcome for each input. */
+export type PushRecords = (
   ownerId: string,
   inputs: unknown[],
-): Promise<MergeOutcome[]> {
-  const now = new Date();
-  const parsed = inputs.map(input => parseRecord(input, ownerId, now));
-  const valid = parsed.filter(
-    (item): item is AnyRecord => !(item instanceof ApiError),
+) => Promise<MergeOutcome[]>;
+
+function projectIdsOf(records: AnyRecord[]): Set<string> {
+  return new Set(records.flatMap(record => parentProjectId(record) ?? []));
+}
+
+function isDeletedProject(record: AnyRecord): boolean {
+  return record.type === 'project' && record.deletedAt !== undefined;
+}
+
+async function decide(
+  statements: Statements,
+  ownerId: string,
+  parsed: Parsed[],
+): Promise<Decision> {
+  const valid = parsed.flatMap(item => (item instanceof ApiError ? [] : item));
+  const { counter, byId } = await statements.load(ownerId, [
+    ...valid.map(record => record.id),
+    ...projectIdsOf(valid),
+  ]);
+  const newLines = valid.filter(
+    record => addedLines(record, byId.get(record.id)) > 0,
   );
+  const lineCounts = new Map<string, number>();
+  for (const projectId of projectIdsOf(newLines)) {
+    lineCounts.set(projectId, await statements.countLines(ownerId, projectId));
+  }
+  const merge = new RecordMerge(byId, lineCounts);
+  const outcomes = parsed.map(item =>
+    item instanceof ApiError ? { error: item } : merge.add(item),
+  );
+  return { counter, outcomes, winners: merge.winners };
+}
 
+function pushUnderLock(
+  db: Queryable,
+  ownerId: string,
+  parsed: Parsed[],
+): Promise<MergeOutcome[]> {
   return writeRecords(db, ownerId, async ({ tx, save }) => {
-    const standing = await loadStanding(tx, ownerId, valid);
-    const newLines = valid.filter(
-      record => addedLines(record, standing.get(record.id)) > 0,
-    );
-    const merge = new RecordMerge(
-      standing,
-      await countLines(tx, ownerId, newLines),
-    );
-    const outcomes = parsed.map(item =>
-      item instanceof ApiError ? { error: item } : merge.add(item),
-    );
-
-    await save(merge.winners);
-    const deletedProjects = merge.winners.filter(
-      record => record.type === 'project' && record.deletedAt,
-    );
-    for (const project of deletedProjects) {
+    const decision = await decide(prepareStatements(tx), ownerId, parsed);
+    await save(decision.winners);
+    for (const project of decision.winners.filter(isDeletedProject)) {
       await addJob(
         tx,
         'purgeProject',
-        { ownerId, projectId: project.id },
+        { ownerId, projectId: project.id, stamp: project.updatedAt },
         { delayMs: UNDO_WINDOW_MS },
       );
     }
-    return outcomes;
+    return decision.outcomes;
   });
+}
+
+/**
+ * Most pushes take one read and one write, with no transaction around them. The lock is taken
+ * only if another write came between the two, or if a purge must be queued with the records.
+ */
+export function preparePush(db: Queryable): PushRecords {
+  const statements = prepareStatements(db);
+
+  return async (ownerId, inputs) => {
+    const now = new Date();
+    const parsed = inputs.map(input => parseRecord(input, ownerId, now));
+    const { counter, outcomes, winners } = await decide(
+      statements,
+      ownerId,
+      parsed,
+    );
+    const isSaved =
+      !winners.some(isDeletedProject) &&
+      (await statements.save(ownerId, counter, winners));
+    return isSaved ? outcomes : pushUnderLock(db, ownerId, parsed);
+  };
 }

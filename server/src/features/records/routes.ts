@@ -11,12 +11,20 @@ import type { Api } from '../../shared/http/Api';
 import { ApiError } from '../../shared/http/ApiError';
 import type { ServerContext } from '../../shared/ServerContext';
 import { pullRecords } from './pullRecords';
-import { pushRecords } from './pushRecords';
+import { preparePush } from './pushRecords';
+
+/** Records were checked on their way in. Checking them again would let one row of another release block a user's pulls. */
+function serializerCompiler(): (reply: unknown) => string {
+  return reply => JSON.stringify(reply);
+}
 
 export function addRecordRoutes(api: Api, { db }: ServerContext): void {
+  const pushRecords = preparePush(db);
+
   api.put(
     '/records/:id',
     {
+      serializerCompiler,
       schema: {
         summary: 'Store one record; the later updatedAt wins',
         params: z.object({ id: idSchema }),
@@ -31,7 +39,7 @@ export function addRecordRoutes(api: Api, { db }: ServerContext): void {
           'The id in the body differs from the id in the address.',
         );
       }
-      const [outcome] = await pushRecords(db, user.id, [
+      const [outcome] = await pushRecords(user.id, [
         { ...body, id: params.id },
       ]);
       if (!outcome || outcome.error) {
@@ -44,6 +52,7 @@ export function addRecordRoutes(api: Api, { db }: ServerContext): void {
   api.put(
     '/records',
     {
+      serializerCompiler,
       schema: {
         summary: 'Store up to 500 records',
         body: pushRequestSchema,
@@ -51,7 +60,7 @@ export function addRecordRoutes(api: Api, { db }: ServerContext): void {
       },
     },
     async ({ user, body }) => {
-      const outcomes = await pushRecords(db, user.id, body.records);
+      const outcomes = await pushRecords(user.id, body.records);
       return {
         results: outcomes.map(({ record, error }) => ({
           record,
@@ -65,6 +74,7 @@ export function addRecordRoutes(api: Api, { db }: ServerContext): void {
   api.get(
     '/records',
     {
+      serializerCompiler,
       schema: {
         summary: 'List what changed since a cursor',
         querystring: pullQuerySchema,
