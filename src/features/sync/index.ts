@@ -1,4 +1,4 @@
-export const syncStrings = { en: { title: '' }, fr: { title: '' } };
-export function SyncStatus(): null {
-  return null;
-}
+export { SET_ASIDE_CHANGES, SYNC_PROGRESS } from './application/tokens';
+export { SyncStatus } from './components/SyncStatus';
+export { useFirstPull } from './hooks/useFirstPull';
+export { syncStrings } from './locales/strings';

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { DependencyContainer } from 'tsyringe';
+import { SET_ASIDE_CHANGES, SYNC_PROGRESS } from '../../../features/sync';
 import {
   ACCOUNT_STORAGE,
   CONNECTION,
@@ -14,6 +15,7 @@ import { LocalProjectBin } from '../../../shared/infrastructure/records/LocalPro
 import { LocalRecords } from '../../../shared/infrastructure/records/LocalRecords';
 import { ServerClock } from '../../../shared/infrastructure/records/ServerClock';
 import { JsonStorage } from '../../../shared/infrastructure/storage/JsonStorage';
+import { LocalSetAsideChanges } from '../../../shared/infrastructure/sync/LocalSetAsideChanges';
 import { SyncApi } from '../../../shared/infrastructure/sync/SyncApi';
 import { SyncEngine } from '../../../shared/infrastructure/sync/SyncEngine';
 import { SyncScheduler } from '../../../shared/infrastructure/sync/SyncScheduler';
@@ -44,6 +46,8 @@ export function provideRecords(provide: Provide): void {
   );
   provide(SyncScheduler, get => new SyncScheduler(get(SyncEngine)));
   provide(SYNCHRONIZER, get => get(SyncScheduler));
+  provide(SYNC_PROGRESS, get => get(SyncEngine).progress);
+  provide(SET_ASIDE_CHANGES, get => new LocalSetAsideChanges(get(EntryStore)));
 }
 
 /** Keeps the screens and the server in step with the phone's records, until the function that it returns is called. */

@@ -4,7 +4,6 @@ import {
   liveRecords,
   parentProjectId,
   type AnyRecord,
-  type ErrorReply,
   type SyncedRecord,
 } from '@aplomb/core';
 import {
@@ -12,17 +11,44 @@ import {
   type Scope,
   type ScopeDigest,
 } from '../../application/ports/RecordRepository';
+import { isKnownType } from './parseChanges';
 
 /** A record with its marks. They share one storage key, so a crash cannot part them. */
 export interface Entry {
   record: AnyRecord;
   isUnsent?: boolean;
-  /** The stamp of the last version that the server is known to have held. */
-  acceptedStamp?: string;
-  /** Why the server refused this version. The record is set aside until it is edited or retried. */
-  refusal?: ErrorReply;
-  /** For a project in the bin: the device time at which Undo ends. */
-  binnedUntil?: number;
+  /** While unsent: the last version that the server is known to have held. */
+  accepted?: AnyRecord;
+  /** While unsent: the device's time at the last edit. */
+  editedAt?: number;
+  /** While unsent: the stamps of the versions that this one replaced, oldest first. */
+  replacedStamps?: string[];
+  /** The code with which the server refused this version, which is then set aside. */
+  refusal?: string;
+  /** For a project in the bin: when it went there, and the stamp that its deletion will carry. */
+  binned?: { deviceTime: number; stamp: string };
+}
+
+export function afterEdit(
+  previous: Entry | undefined,
+  record: AnyRecord,
+  editedAt: number,
+): Entry {
+  if (!previous) {
+    return { record, isUnsent: true, editedAt };
+  }
+  const { replacedStamps = [] } = previous;
+  return {
+    record,
+    isUnsent: true,
+    editedAt,
+    accepted: previous.isUnsent ? previous.accepted : previous.record,
+    replacedStamps: [...replacedStamps, previous.record.updatedAt],
+  };
+}
+
+export function isOnlyOnThisPhone(entry: Entry | undefined): boolean {
+  return entry?.isUnsent === true && !entry.accepted;
 }
 
 export function isWaitingToBeSent(entry: Entry): boolean {
@@ -30,7 +56,9 @@ export function isWaitingToBeSent(entry: Entry): boolean {
 }
 
 export function isVisible(entry: Entry): boolean {
-  return !entry.record.deletedAt && entry.binnedUntil === undefined;
+  return (
+    !entry.record.deletedAt && !entry.binned && isKnownType(entry.record.type)
+  );
 }
 
 export function scopeOf(record: SyncedRecord): Scope {

@@ -79,6 +79,7 @@ export class EntryStore {
   close(): Promise<void> {
     return this.lock.runExclusive(() => {
       this.isClosed = true;
+      return this.storage.close();
     });
   }
 

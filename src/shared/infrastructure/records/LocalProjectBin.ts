@@ -1,17 +1,26 @@
-import { liveRecords, UNDO_WINDOW_MS, type Project } from '@aplomb/core';
+import {
+  liveRecords,
+  nextStamp,
+  supersedes,
+  UNDO_WINDOW_MS,
+  type Project,
+} from '@aplomb/core';
 import type { ProjectBin } from '../../application/ports/ProjectBin';
 import { ACCOUNT_SCOPE } from '../../application/ports/RecordRepository';
-import type { Entry } from './Entry';
-import type { Entries, EntryStore } from './EntryStore';
-import { ScopeEditor } from './ScopeEditor';
+import { afterEdit, type Entry } from './Entry';
+import type { EntryStore } from './EntryStore';
 import type { ServerClock } from './ServerClock';
 
-type BinnedEntry = Entry & { binnedUntil: number };
-
-function binned(entries: Entries): BinnedEntry[] {
-  return [...entries.values()].filter(
-    (entry): entry is BinnedEntry => entry.binnedUntil !== undefined,
-  );
+/** The deletion dates from when the user made it, so it gives way to a later edit that was pulled since. */
+function afterUndoWindow({ binned, ...entry }: Entry): Entry {
+  if (!binned) {
+    return entry;
+  }
+  const { stamp, deviceTime } = binned;
+  const deleted = { ...entry.record, updatedAt: stamp, deletedAt: stamp };
+  return supersedes(deleted, entry.record)
+    ? afterEdit(entry, deleted, deviceTime)
+    : entry;
 }
 
 /** A project in the bin is only marked, so Undo restores it unchanged and the server never hears of it. */
@@ -26,10 +35,10 @@ export class LocalProjectBin implements ProjectBin {
 
   /** Takes up the countdowns that a restart interrupted. */
   async start(): Promise<void> {
-    for (const { record, binnedUntil } of binned(
-      await this.store.read(ACCOUNT_SCOPE),
-    )) {
-      this.countDown(record.id, binnedUntil);
+    for (const [id, { binned }] of await this.store.read(ACCOUNT_SCOPE)) {
+      if (binned) {
+        this.countDown(id, binned.deviceTime);
+      }
     }
   }
 
@@ -38,70 +47,54 @@ export class LocalProjectBin implements ProjectBin {
   }
 
   async put(projectId: string): Promise<void> {
-    const binnedUntil = this.clock.deviceTime() + UNDO_WINDOW_MS;
-    await this.mark(projectId, binnedUntil);
-    this.countDown(projectId, binnedUntil);
+    const { deviceTime, serverTime } = await this.clock.now();
+    await this.rewrite(projectId, entry => {
+      const stamp = nextStamp(serverTime, entry.record.updatedAt);
+      return { ...entry, binned: { deviceTime, stamp } };
+    });
+    this.countDown(projectId, deviceTime);
   }
 
   undo(projectId: string): Promise<void> {
-    return this.mark(projectId, undefined);
+    clearTimeout(this.timers.get(projectId));
+    return this.rewrite(projectId, entry => ({ ...entry, binned: undefined }));
   }
 
   async list(): Promise<Project[]> {
-    const entries = binned(await this.store.read(ACCOUNT_SCOPE));
+    const entries = [...(await this.store.read(ACCOUNT_SCOPE)).values()];
     return liveRecords(
-      entries.map(entry => entry.record),
+      entries.filter(entry => entry.binned).map(entry => entry.record),
       'project',
     );
   }
 
   async empty(): Promise<void> {
-    for (const project of await this.list()) {
-      await this.deleteForGood(project.id);
-    }
+    this.stop();
+    await this.store.update(ACCOUNT_SCOPE, entries =>
+      [...entries.values()].filter(entry => entry.binned).map(afterUndoWindow),
+    );
   }
 
-  private mark(
+  private rewrite(
     projectId: string,
-    binnedUntil: number | undefined,
+    change: (entry: Entry) => Entry,
   ): Promise<void> {
     return this.store.update(ACCOUNT_SCOPE, entries => {
       const entry = entries.get(projectId);
-      return entry ? [{ ...entry, binnedUntil }] : [];
+      return entry ? [change(entry)] : [];
     });
   }
 
-  private countDown(projectId: string, binnedUntil: number): void {
-    // Capped, in case the device's clock was set back.
-    const delay = Math.min(
-      Math.max(binnedUntil - this.clock.deviceTime(), 0),
-      UNDO_WINDOW_MS,
-    );
+  private countDown(projectId: string, binnedAt: number): void {
+    // Never below zero, in case the device's clock was set back.
+    const elapsed = Math.max(this.clock.deviceTime() - binnedAt, 0);
     clearTimeout(this.timers.get(projectId));
     this.timers.set(
       projectId,
       setTimeout(
-        () => this.deleteForGood(projectId).catch(this.onError),
-        delay,
+        () => this.rewrite(projectId, afterUndoWindow).catch(this.onError),
+        Math.max(UNDO_WINDOW_MS - elapsed, 0),
       ),
     );
-  }
-
-  private async deleteForGood(projectId: string): Promise<void> {
-    const offset = await this.clock.offset();
-    await this.store.update(ACCOUNT_SCOPE, entries => {
-      const binnedUntil = entries.get(projectId)?.binnedUntil;
-      if (binnedUntil === undefined) {
-        return [];
-      }
-      // Dated when the user deleted it, which may be long ago if the app was closed since.
-      const editor = new ScopeEditor(
-        ACCOUNT_SCOPE,
-        entries,
-        binnedUntil - UNDO_WINDOW_MS + offset,
-      );
-      editor.remove(projectId);
-      return editor.writtenEntries;
-    });
   }
 }

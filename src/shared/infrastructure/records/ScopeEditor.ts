@@ -14,8 +14,10 @@ import {
   type RecordFields,
   type Scope,
 } from '../../application/ports/RecordRepository';
-import { isVisible, type Entry } from './Entry';
+import { afterEdit, isVisible, type Entry } from './Entry';
 import type { Entries } from './EntryStore';
+import { parseChanges } from './parseChanges';
+import type { Moment } from './ServerClock';
 
 /** Collects one edit's writes, each checked, stamped and marked unsent. */
 export class ScopeEditor implements RecordEditor {
@@ -25,9 +27,13 @@ export class ScopeEditor implements RecordEditor {
   constructor(
     private readonly scope: Scope,
     entries: Entries,
-    readonly now: number,
+    private readonly moment: Moment,
   ) {
     this.entries = new Map(entries);
+  }
+
+  get now(): number {
+    return this.moment.serverTime;
   }
 
   get writtenEntries(): Entry[] {
@@ -50,12 +56,16 @@ export class ScopeEditor implements RecordEditor {
     fields: RecordFields<Type>,
     id: string = randomId(),
   ): RecordOf<Type> {
+    const existing = this.find(type, id);
+    if (existing) {
+      return existing;
+    }
     const parent =
       this.scope === ACCOUNT_SCOPE ? {} : { projectId: this.scope };
-    return (
-      this.find(type, id) ??
-      (this.write(id, { ...fields, ...parent, type }) as RecordOf<Type>)
-    );
+    const updatedAt = nextStamp(this.now);
+    return this.write(
+      recordSchema.parse({ ...fields, ...parent, type, id, updatedAt }),
+    ) as RecordOf<Type>;
   }
 
   change<Type extends RecordType>(
@@ -64,18 +74,19 @@ export class ScopeEditor implements RecordEditor {
     changes: Partial<RecordFields<Type>>,
   ): void {
     const record = this.find(type, id);
-    if (
-      record &&
-      Object.keys(changedFields<object>(record, changes)).length > 0
-    ) {
-      this.write(id, { ...record, ...changes });
+    if (!record) {
+      return;
+    }
+    const changed = changedFields<object>(record, changes);
+    if (Object.keys(changed).length > 0) {
+      this.write({ ...record, ...parseChanges(type, changed), id });
     }
   }
 
   remove(id: string): void {
     const record = this.entries.get(id)?.record;
     if (record && !record.deletedAt) {
-      this.write(id, {
+      this.write({
         ...record,
         deletedAt: new Date(this.now).toISOString(),
       });
@@ -85,19 +96,16 @@ export class ScopeEditor implements RecordEditor {
   restore(id: string): void {
     const record = this.entries.get(id)?.record;
     if (record?.deletedAt) {
-      this.write(id, { ...record, deletedAt: undefined });
+      this.write({ ...record, deletedAt: undefined });
     }
   }
 
-  private write(id: string, fields: object): AnyRecord {
+  private write(unstamped: AnyRecord): AnyRecord {
+    const { id } = unstamped;
     const previous = this.entries.get(id);
     const updatedAt = nextStamp(this.now, previous?.record.updatedAt);
-    const record = recordSchema.parse({ ...fields, id, updatedAt });
-    const entry = {
-      record,
-      isUnsent: true,
-      acceptedStamp: previous?.acceptedStamp,
-    };
+    const record = { ...unstamped, updatedAt };
+    const entry = afterEdit(previous, record, this.moment.deviceTime);
     this.entries.set(id, entry);
     this.written.set(id, entry);
     return record;

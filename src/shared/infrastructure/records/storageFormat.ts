@@ -5,6 +5,10 @@ import type { JsonStorage } from '../storage/JsonStorage';
 /** Raise this with any change that older data does not fit, and convert that data in `prepareFormat`. */
 const FORMAT_VERSION = 1;
 
+export const CURSOR_KEY = 'cursor';
+export const HAS_PULLED_KEY = 'hasPulled';
+export const CLOCK_OFFSET_KEY = 'clockOffsetMs';
+
 export function entryKey(scope: Scope, id: string): string {
   return `record/${scope}/${id}`;
 }

@@ -1,4 +1,5 @@
 import { chunk } from '@aplomb/core';
+import { Mutex } from 'async-mutex';
 import { AppError } from '../../application/AppError';
 import type { KeyValueStorage } from '../../application/ports/KeyValueStorage';
 
@@ -10,6 +11,9 @@ function failed(error: unknown): never {
 }
 
 export class JsonStorage {
+  private readonly lock = new Mutex();
+  private isClosed = false;
+
   constructor(private readonly storage: KeyValueStorage) {}
 
   keys(): Promise<string[]> {
@@ -40,16 +44,32 @@ export class JsonStorage {
       key,
       JSON.stringify(value),
     ]);
-    return this.storage.setMany(Object.fromEntries(texts)).catch(failed);
+    return this.change(() => this.storage.setMany(Object.fromEntries(texts)));
   }
 
   async remove(keys: string[]): Promise<void> {
     for (const someKeys of chunk(keys, KEYS_PER_CALL)) {
-      await this.storage.removeMany(someKeys).catch(failed);
+      await this.change(() => this.storage.removeMany(someKeys));
     }
   }
 
   clear(): Promise<void> {
     return this.storage.clear().catch(failed);
+  }
+
+  /** Once this resolves, nothing more is written, so storage that is then cleared stays empty. */
+  close(): Promise<void> {
+    return this.lock.runExclusive(() => {
+      this.isClosed = true;
+    });
+  }
+
+  private change(work: () => Promise<void>): Promise<void> {
+    return this.lock.runExclusive(() => {
+      if (this.isClosed) {
+        throw new AppError('unauthorized');
+      }
+      return work().catch(failed);
+    });
   }
 }

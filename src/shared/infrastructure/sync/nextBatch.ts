@@ -1,35 +1,42 @@
 import { LIMITS, type AnyRecord, type RecordType } from '@aplomb/core';
-import { ACCOUNT_SCOPE } from '../../application/ports/RecordRepository';
-import { isWaitingToBeSent } from '../records/Entry';
+import {
+  ACCOUNT_SCOPE,
+  type Scope,
+} from '../../application/ports/RecordRepository';
+import { isOnlyOnThisPhone, isWaitingToBeSent } from '../records/Entry';
 import type { EntryStore } from '../records/EntryStore';
 
 /** Keeps a call small enough for a slow line, and for a proxy's default limit. */
 const BATCH_CHARACTERS = 700_000;
 
-const DEPTHS: Partial<Record<RecordType, number>> = {
-  project: 0,
-  zone: 1,
-  workPackage: 2,
-};
+const DEPTHS: Partial<Record<RecordType, number>> = { zone: 1, workPackage: 2 };
 
-function depthOf(record: AnyRecord): number {
-  return DEPTHS[record.type] ?? 3;
+/** Deletions go first, since they make room in a project that is full. */
+function turnOf(record: AnyRecord): number {
+  return record.deletedAt ? 0 : (DEPTHS[record.type] ?? 3);
+}
+
+/** A project's contents wait until the server has the project, and so for as long as that is set aside. */
+async function readyScopes(store: EntryStore): Promise<Scope[]> {
+  const digests = await store.digests();
+  const projects = await store.read(ACCOUNT_SCOPE);
+  return [...digests]
+    .filter(([, digest]) => digest.unsentCount > 0)
+    .map(([scope]) => scope)
+    .filter(scope => !isOnlyOnThisPhone(projects.get(scope)));
 }
 
 /** The next unsent records, parents before their children. */
 export async function nextBatch(store: EntryStore): Promise<AnyRecord[]> {
-  const waitingScopes = [...(await store.digests())]
-    .filter(([, digest]) => digest.unsentCount > 0)
-    .map(([scope]) => scope);
   const batch: AnyRecord[] = [];
   let characters = 0;
 
-  for (const scope of new Set([ACCOUNT_SCOPE, ...waitingScopes])) {
+  for (const scope of await readyScopes(store)) {
     const entries = [...(await store.read(scope)).values()];
     const waiting = entries
       .filter(isWaitingToBeSent)
       .map(entry => entry.record);
-    for (const record of waiting.sort((a, b) => depthOf(a) - depthOf(b))) {
+    for (const record of waiting.sort((a, b) => turnOf(a) - turnOf(b))) {
       characters += JSON.stringify(record).length;
       const isFull =
         batch.length === LIMITS.recordsPerCall || characters > BATCH_CHARACTERS;
