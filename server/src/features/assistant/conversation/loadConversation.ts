@@ -1,0 +1,37 @@
+import type { ChatRequest, Project } from '@aplomb/core';
+import type { ServerContext } from '../../../shared/ServerContext';
+import { loadPricingContext } from '../../prices';
+import { requireProject } from '../../records';
+import { guessLanguage, readQuality } from '../text/readPreferences';
+import type { Drafting } from '../work/draftJob';
+import { loadWorkSoFar, type WorkSoFar } from '../work/loadWorkSoFar';
+import { Thread } from './Thread';
+
+/** All that is known before the model is asked. */
+export interface Conversation extends Drafting {
+  project: Project;
+  thread: Thread;
+  soFar: WorkSoFar;
+}
+
+export async function loadConversation(
+  context: ServerContext,
+  ownerId: string,
+  { projectId, messages, language }: ChatRequest,
+): Promise<Conversation> {
+  const stored = await requireProject(context.db, ownerId, projectId);
+  const thread = new Thread(messages);
+  const project = { ...stored, site: { ...stored.site, ...thread.site } };
+  const texts = [...thread.earlierTexts, thread.requestText];
+  const [soFar, pricing] = await Promise.all([
+    loadWorkSoFar(context.db, ownerId, projectId),
+    loadPricingContext(
+      context,
+      ownerId,
+      project,
+      language ?? guessLanguage(texts.join(' ')),
+    ),
+  ]);
+  const quality = texts.map(readQuality).findLast(Boolean) ?? 'standard';
+  return { project, thread, soFar, pricing, quality, source: thread.source };
+}

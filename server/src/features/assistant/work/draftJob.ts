@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import {
+  draftLine,
+  findService,
+  templateServices,
+  type LineDraft,
+  type LineSource,
+  type Priced,
+  type PriceBook,
+  type PricingContext,
+  type Proposal,
+  type Quality,
+  type Service,
+} from '@aplomb/core';
+import { partsOf } from './coreRules';
+import type { Job, UnlistedWork } from './Job';
+import { displacedCodes } from './roomParts';
+
+export interface Drafting {
+  quality: Quality;
+  source: LineSource;
+  pricing: PricingContext;
+}
+
+function servicesOf(job: Job, book: PriceBook): Service[] {
+  const { roomType = 'other' } = job.room;
+  const chosenCodes = job.listed.map(({ code }) => code);
+  const displaced = displacedCodes(chosenCodes, job.keptParts);
+  const template = job.scope ? templateServices(roomType, job.scope, book) : [];
+  // The template comes last so that its rule stands: it knows what the other work leaves to do.
+  const services = [
+    ...chosenCodes.flatMap(code => findService(book, code) ?? []),
+    ...template
+      .filter(
+        ({ service, isTicked }) =>
+          isTicked && !displaced.includes(service.code),
+      )
+      .map(({ service }) => service),
+  ];
+  const byCode = new Map(services.map(service => [service.code, service]));
+  const included = services.flatMap(({ code }) => partsOf(code, roomType));
+  return [...byCode.values()].filter(({ code }) => !included.includes(code));
+}
+
+function draftUnlisted(
+  { label, quantity, unit, low, mid, high }: UnlistedWork,
+  { quality, source }: Drafting,
+): Priced<LineDraft> {
+  return {
+    label,
+    description: '',
+    quantity,
+    unit,
+    quality,
+    source,
+    trade: 'other',
+    unitPriceLow: low,
+    unitPriceMid: mid,
+    unitPriceHigh: high,
+    priceOrigin: { kind: 'ai' },
+    working: { basis: 'assumed', terms: [] },
+  };
+}
+
+/** A job's own lines, before the work that goes with them. */
+export function draftJob(job: Job, drafting: Drafting): Priced<Proposal>[] {
+  const { room } = job;
+  const { quality, source, pricing } = drafting;
+  const quantities = new Map(
+    job.listed.map(work => [work.code, work.quantity]),
+  );
+  const listed = servicesOf(job, pricing.book).map(service => {
+    const quantity = quantities.get(service.code);
+    return draftLine(service, { room, quantity, quality, source }, pricing);
+  });
+  const unlisted = job.unlisted.map(work => draftUnlisted(work, drafting));
+  return [...listed, ...unlisted].map(line => ({
+    ...line,
+    id: randomUUID(),
+    room,
+  }));
+}
