@@ -15,27 +15,56 @@ interface NewFile {
   projectId: string;
   key: string;
   mimeType: string;
-  bytes: Uint8Array;
 }
 
-export async function saveFile(
+/** False if the project already has a file with this key. */
+function addRow(
+  db: Queryable,
+  row: typeof files.$inferInsert,
+): Promise<boolean> {
+  const { ownerId, projectId, key, blobId } = row;
+  // Under the owner's lock, so that no file joins a project while it is being purged.
+  return writeRecords(db, ownerId, async ({ tx }) => {
+    await requireProject(tx, ownerId, projectId);
+    await tx.insert(files).values(row).onConflictDoNothing();
+    const standing = await requireFile(tx, ownerId, key);
+    if (standing.projectId !== projectId) {
+      throw new ApiError('invalid_request', 'Another project has this key.');
+    }
+    return standing.blobId === blobId;
+  });
+}
+
+/** A key's bytes never change: saving it again keeps the first file. */
+export async function saveStream(
   { db, fileStore }: ServerContext,
-  { bytes, ...file }: NewFile,
+  file: NewFile,
+  content: Readable,
 ): Promise<void> {
   const blobId = randomUUID();
-  await fileStore.write(blobId, Readable.from([bytes]));
+  let byteCount = 0;
+  let isKept = false;
+  await fileStore.write(
+    blobId,
+    content.map((chunk: Uint8Array) => {
+      byteCount += chunk.length;
+      return chunk;
+    }),
+  );
   try {
-    // Under the owner's lock, so that no file joins a project while it is being purged.
-    await writeRecords(db, file.ownerId, async ({ tx }) => {
-      await requireProject(tx, file.ownerId, file.projectId);
-      await tx
-        .insert(files)
-        .values({ ...file, blobId, byteCount: bytes.length });
-    });
-  } catch (error) {
-    await fileStore.remove(blobId);
-    throw error;
+    isKept = await addRow(db, { ...file, blobId, byteCount });
+  } finally {
+    if (!isKept) {
+      await fileStore.remove(blobId);
+    }
   }
+}
+
+export function saveFile(
+  context: ServerContext,
+  { bytes, ...file }: NewFile & { bytes: Uint8Array },
+): Promise<void> {
+  return saveStream(context, file, Readable.from([bytes]));
 }
 
 export async function requireFile(

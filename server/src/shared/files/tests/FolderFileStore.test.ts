@@ -1,0 +1,41 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import { FolderFileStore } from '../FolderFileStore';
+
+let folder: string;
+let store: FolderFileStore;
+
+beforeEach(async () => {
+  folder = await mkdtemp(path.join(tmpdir(), 'aplomb-files-'));
+  store = new FolderFileStore(folder);
+});
+afterEach(() => rm(folder, { recursive: true }));
+
+it('reads back what was written', async () => {
+  await store.write('plan', Readable.from(['ground ', 'floor']));
+
+  expect(await text(await store.read('plan'))).toBe('ground floor');
+});
+
+it('leaves nothing of content that fails midway', async () => {
+  async function* cutOff() {
+    yield 'ground ';
+    throw new Error('Cut off');
+  }
+
+  await expect(store.write('plan', Readable.from(cutOff()))).rejects.toThrow();
+
+  expect(await readdir(folder)).toEqual([]);
+});
+
+it('leaves nothing of a removed file', async () => {
+  await store.write('plan', Readable.from(['ground floor']));
+
+  await store.remove('plan');
+
+  expect(await readdir(folder)).toEqual([]);
+});
