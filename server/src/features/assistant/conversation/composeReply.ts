@@ -1,11 +1,11 @@
 import {
   Formatter,
+  givenArea,
   type ChatReply,
   type Language,
   type Proposal,
   type Room,
 } from '@aplomb/core';
-import { givenArea } from '../work/coreRules';
 import type { Understanding } from '../model/understandRequest';
 import { hasWork, type Job } from '../work/Job';
 import { proposeWork, type ProposedWork } from '../work/proposeWork';

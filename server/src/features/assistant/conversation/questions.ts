@@ -1,4 +1,5 @@
 import {
+  givenArea,
   TYPICAL_AREAS_M2,
   WORK_SCOPE_NAMES,
   type PricingContext,
@@ -8,7 +9,6 @@ import {
   type Translated,
   type WorkScope,
 } from '@aplomb/core';
-import { givenArea } from '../work/coreRules';
 import { readRoomSize } from '../text/readFigures';
 import { hasWork, type Job } from '../work/Job';
 import { ROOM_PARTS } from '../work/roomParts';

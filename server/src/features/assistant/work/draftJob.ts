@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import {
   draftLine,
   findService,
+  partsOf,
   templateServices,
   type LineDraft,
   type LineSource,
-  type Priced,
   type PriceBook,
+  type Priced,
   type PricingContext,
   type Proposal,
   type Quality,
   type Service,
 } from '@aplomb/core';
-import { partsOf } from './coreRules';
 import type { Job, UnlistedWork } from './Job';
 import { displacedCodes } from './roomParts';
 

@@ -5,7 +5,7 @@ import {
   BATHS,
   OPEN_SHOWERS,
   WORKTOPS,
-} from './coreRules';
+} from '@aplomb/core';
 
 export const ROOM_PART_NAMES = [
   'floor',
