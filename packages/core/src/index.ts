@@ -1,4 +1,5 @@
 export * from './api';
+export * from './certificate/fixedSummary';
 export * from './collections';
 export * from './estimate';
 export * from './format';
