@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { SignInScreen, SignUpScreen } from '../../features/auth';
+import {
+  ResetPasswordScreen,
+  SignInScreen,
+  SignUpScreen,
+} from '../../features/auth';
 import type { Routes } from '../../shared/ui';
 import { guardedScreen } from './screenLayouts';
 
@@ -14,6 +18,7 @@ export function SignedOutStack(): ReactElement {
     >
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,11 @@
+export type { AuthGateway } from './application/AuthGateway';
 export { ExpireSessionUseCase } from './application/ExpireSessionUseCase';
+export { ResetPasswordUseCase } from './application/ResetPasswordUseCase';
 export { SignInUseCase } from './application/SignInUseCase';
 export { SignUpUseCase } from './application/SignUpUseCase';
+export { RolePicker } from './components/RolePicker';
 export { AuthApi } from './infrastructure/AuthApi';
 export { authStrings } from './locales/strings';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 export { SignInScreen } from './screens/SignInScreen';
 export { SignUpScreen } from './screens/SignUpScreen';

@@ -1,10 +1,18 @@
-import { AccountApi, SignOutUseCase } from '../../../features/settings';
+import { AuthApi } from '../../../features/auth';
+import {
+  AccountApi,
+  ContactSupportUseCase,
+  DeleteAccountUseCase,
+  SignOutUseCase,
+  StoredAccountData,
+  SyncProfileUseCase,
+} from '../../../features/settings';
 import {
   ACCOUNT_STORAGE,
   PROJECT_BIN,
-  RECORDS,
   SESSION,
   SYNCHRONIZER,
+  USER_FILES,
 } from '../../../shared/application/tokens';
 import { ApiClient } from '../../../shared/infrastructure/api/ApiClient';
 import { EntryStore } from '../../../shared/infrastructure/records/EntryStore';
@@ -12,18 +20,38 @@ import type { Provide } from '../Provide';
 
 export function provideSettings(provide: Provide): void {
   provide(AccountApi, get => new AccountApi(get(ApiClient)));
-  provide(SignOutUseCase, get => {
-    const eraseLocalData = async (): Promise<void> => {
-      await get(EntryStore).close();
-      await get(ACCOUNT_STORAGE).clear();
-    };
-    return new SignOutUseCase(
-      get(AccountApi),
-      get(SESSION),
-      get(RECORDS),
-      get(PROJECT_BIN),
-      get(SYNCHRONIZER),
-      eraseLocalData,
-    );
-  });
+  provide(
+    StoredAccountData,
+    get =>
+      new StoredAccountData(
+        get(ACCOUNT_STORAGE),
+        get(EntryStore),
+        get(USER_FILES),
+        get(PROJECT_BIN),
+        get(SYNCHRONIZER),
+        get(ApiClient),
+      ),
+  );
+  provide(
+    SignOutUseCase,
+    get =>
+      new SignOutUseCase(get(AuthApi), get(SESSION), get(StoredAccountData)),
+  );
+  provide(
+    DeleteAccountUseCase,
+    get =>
+      new DeleteAccountUseCase(
+        get(AccountApi),
+        get(SESSION),
+        get(StoredAccountData),
+      ),
+  );
+  provide(
+    SyncProfileUseCase,
+    get => new SyncProfileUseCase(get(AccountApi), get(SESSION)),
+  );
+  provide(
+    ContactSupportUseCase,
+    get => new ContactSupportUseCase(get(AccountApi)),
+  );
 }

@@ -14,6 +14,7 @@ interface SignInViewModel {
   hasSessionExpired: boolean;
   submit: () => void;
   openSignUp: () => void;
+  openReset: () => void;
 }
 
 export function useSignInScreen(): SignInViewModel {
@@ -32,5 +33,7 @@ export function useSignInScreen(): SignInViewModel {
     hasSessionExpired: expiredEmail !== undefined,
     submit: form.submitWith(request => signIn.execute(request)),
     openSignUp: () => navigation.navigate('SignUp'),
+    openReset: () =>
+      navigation.navigate('ResetPassword', { email: form.getValues('email') }),
   };
 }

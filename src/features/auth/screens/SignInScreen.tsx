@@ -16,7 +16,8 @@ import { useSignInScreen } from '../hooks/useSignInScreen';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, hasSessionExpired, submit, openSignUp } = useSignInScreen();
+  const { form, hasSessionExpired, submit, openSignUp, openReset } =
+    useSignInScreen();
   const emailInput = useEmailInput();
   const passwordInput = usePasswordInput('current-password');
   return (
@@ -44,6 +45,14 @@ export function SignInScreen(): ReactElement {
             {...passwordInput}
             onSubmitEditing={submit}
           />
+          <View className="-my-3 self-end">
+            <Button
+              variant="link"
+              size="sm"
+              label={t('auth.reset.open')}
+              onPress={openReset}
+            />
+          </View>
           <ErrorNotice error={form.submitError} />
           <Button
             label={t('auth.signIn')}

@@ -1,4 +1,3 @@
-import { USER_ROLES } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,11 +6,11 @@ import {
   Button,
   ErrorNotice,
   FormField,
+  LeaveGuard,
   Screen,
   ScreenScroll,
-  Segmented,
-  Text,
 } from '../../../shared/ui';
+import { RolePicker } from '../components/RolePicker';
 import { useEmailInput, usePasswordInput } from '../hooks/useCredentialInputs';
 import { useSignUpScreen } from '../hooks/useSignUpScreen';
 
@@ -20,10 +19,6 @@ export function SignUpScreen(): ReactElement {
   const { form, role, chooseRole, submit } = useSignUpScreen();
   const emailInput = useEmailInput();
   const passwordInput = usePasswordInput('new-password');
-  const roles = USER_ROLES.map(value => ({
-    value,
-    label: t(`auth.roles.${value}`),
-  }));
   return (
     <Screen header={<BackHeader title={t('auth.createAccount')} />}>
       <ScreenScroll>
@@ -51,17 +46,7 @@ export function SignUpScreen(): ReactElement {
             {...passwordInput}
             onSubmitEditing={submit}
           />
-          <View className="gap-1.5">
-            <Text size="sm" weight="medium">
-              {t('auth.role')}
-            </Text>
-            <Segmented
-              label={t('auth.role')}
-              choices={roles}
-              selected={role}
-              onSelect={chooseRole}
-            />
-          </View>
+          <RolePicker selected={role} onSelect={chooseRole} />
           <ErrorNotice error={form.submitError} />
           <Button
             label={t('auth.signUp')}
@@ -70,6 +55,7 @@ export function SignUpScreen(): ReactElement {
           />
         </View>
       </ScreenScroll>
+      <LeaveGuard hasUnsavedInput={form.isDirty} />
     </Screen>
   );
 }

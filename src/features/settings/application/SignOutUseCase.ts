@@ -1,18 +1,14 @@
 import type { Saved } from '../../../shared/application/ports/Observed';
-import type { ProjectBin } from '../../../shared/application/ports/ProjectBin';
-import type { RecordRepository } from '../../../shared/application/ports/RecordRepository';
-import type { Synchronizer } from '../../../shared/application/ports/Synchronizer';
 import type { SessionState } from '../../../shared/application/state';
-import type { AccountGateway } from './AccountGateway';
+import type { AuthGateway } from '../../auth';
+import { forgetAccount } from './forgetAccount';
+import type { LocalAccountData } from './LocalAccountData';
 
 export class SignOutUseCase {
   constructor(
-    private readonly account: AccountGateway,
+    private readonly auth: AuthGateway,
     private readonly sessionState: Saved<SessionState>,
-    private readonly records: RecordRepository,
-    private readonly bin: ProjectBin,
-    private readonly synchronizer: Synchronizer,
-    private readonly eraseLocalData: () => Promise<void>,
+    private readonly localData: LocalAccountData,
   ) {}
 
   /** Gives the number of unsent changes that kept the user signed in, or 0 once signed out. */
@@ -21,30 +17,15 @@ export class SignOutUseCase {
   }: {
     shouldDiscardUnsent: boolean;
   }): Promise<number> {
+    const { session } = this.sessionState.getState();
     const unsentCount = shouldDiscardUnsent
       ? 0
-      : await this.pushAndCountUnsent();
-    if (unsentCount > 0) {
-      return unsentCount;
+      : await this.localData.sendAndCountUnsent();
+    if (session && unsentCount === 0) {
+      await forgetAccount(this.localData, this.sessionState);
+      // Offline, the token is only forgotten here, and expires on the server.
+      this.auth.signOut(session.token).catch(() => {});
     }
-    await this.eraseLocalData();
-    // Offline, the token is only forgotten here, and expires on the server.
-    await this.account.signOut().catch(() => {});
-    await this.sessionState.save({
-      session: undefined,
-      expiredEmail: undefined,
-    });
-    return 0;
-  }
-
-  private async pushAndCountUnsent(): Promise<number> {
-    await this.bin.empty();
-    // A failed push shows in the count.
-    await this.synchronizer.syncNow().catch(() => {});
-    const digests = [...(await this.records.digests()).values()];
-    return digests.reduce(
-      (count, digest) => count + digest.unsentCount + digest.setAsideCount,
-      0,
-    );
+    return unsentCount;
   }
 }

@@ -1,0 +1,64 @@
+import type { User } from '@aplomb/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ErrorNotice,
+  FormField,
+  Sheet,
+  Text,
+} from '../../../shared/ui';
+import { RolePicker } from '../../auth';
+import { useProfileSheet } from '../hooks/useProfileSheet';
+
+interface Props {
+  user: User;
+  onClose: () => void;
+}
+
+export function ProfileSheet({ user, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { form, role, chooseRole, save } = useProfileSheet(user, onClose);
+  const footer = (
+    <>
+      <ErrorNotice error={form.submitError} />
+      <Button
+        label={t('common.save')}
+        isBusy={form.isSubmitting}
+        onPress={save}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('settings.profile.title')}
+      hasUnsavedInput={form.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Text size="sm" tone="muted">
+        {t('settings.profile.signedInAs', { email: user.email })}
+      </Text>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('auth.name')}
+        isRequired
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('company')}
+      />
+      <FormField
+        control={form.control}
+        name="company"
+        label={t('settings.profile.company')}
+        autoComplete="organization"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <RolePicker selected={role} onSelect={chooseRole} />
+    </Sheet>
+  );
+}
