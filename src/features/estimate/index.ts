@@ -7,6 +7,7 @@ export { AddLineUseCase } from './application/AddLineUseCase';
 export { AcceptSuggestionUseCase } from './application/AcceptSuggestionUseCase';
 export { AddRoomUseCase } from './application/AddRoomUseCase';
 export { DeleteLineUseCase } from './application/DeleteLineUseCase';
+export { DescribeSiteUseCase } from './application/DescribeSiteUseCase';
 export { DismissFindingUseCase } from './application/DismissFindingUseCase';
 export { EditLineUseCase } from './application/EditLineUseCase';
 export { SetQualityOfAllUseCase } from './application/SetQualityOfAllUseCase';

@@ -3,6 +3,7 @@ import {
   AddLineUseCase,
   AddRoomUseCase,
   DeleteLineUseCase,
+  DescribeSiteUseCase,
   DismissFindingUseCase,
   EditLineUseCase,
   SetQualityOfAllUseCase,
@@ -22,6 +23,7 @@ export function provideEstimate(provide: Provide): void {
     DismissFindingUseCase,
     get => new DismissFindingUseCase(get(RECORDS)),
   );
+  provide(DescribeSiteUseCase, get => new DescribeSiteUseCase(get(RECORDS)));
   provide(EditLineUseCase, get => new EditLineUseCase(get(RECORDS)));
   provide(
     SetQualityOfAllUseCase,

@@ -31,6 +31,19 @@ const en = {
     add_other: 'Add {{count}} lines',
     added: '“{{name}}” added',
   },
+  site: {
+    title: 'Site conditions',
+    none: 'None stated',
+    effect:
+      'These raise the book’s prices for the trades that they slow down. Lines already in the estimate do not change.',
+    floor: 'Floor',
+    floorHint: '0 is the ground floor.',
+    onFloor: 'Floor {{floor}}',
+    hasNoLift: 'No lift',
+    isOccupied: 'Occupied home',
+    isOldBuilding: 'Old building',
+    hasHighCeilings: 'High ceilings',
+  },
 };
 
 const fr: typeof en = {
@@ -66,6 +79,19 @@ const fr: typeof en = {
     add_one: 'Ajouter {{count}} ligne',
     add_other: 'Ajouter {{count}} lignes',
     added: 'Pièce « {{name}} » ajoutée',
+  },
+  site: {
+    title: 'Contraintes du chantier',
+    none: 'Aucune indiquée',
+    effect:
+      'Elles majorent les prix de la base pour les métiers qu’elles ralentissent. Les lignes existantes ne changent pas.',
+    floor: 'Étage',
+    floorHint: '0 pour le rez-de-chaussée.',
+    onFloor: 'Étage {{floor}}',
+    hasNoLift: 'Sans ascenseur',
+    isOccupied: 'Logement occupé',
+    isOldBuilding: 'Bâti ancien',
+    hasHighCeilings: 'Grande hauteur',
   },
 };
 

@@ -22,6 +22,7 @@ import {
 import { usePricing } from '../../prices';
 import { RoomFields } from '../components/add/RoomFields';
 import { RoomOffers } from '../components/add/RoomOffers';
+import { SiteRow } from '../components/add/SiteRow';
 import { QualityPicker } from '../components/QualityPicker';
 import { TotalRow } from '../components/TotalsTable';
 import { useAddRoomScreen } from '../hooks/useAddRoomScreen';
@@ -73,6 +74,7 @@ function RoomBuilder({ header, context }: Props): ReactElement {
           selected={builder.quality}
           onSelect={builder.setQuality}
         />
+        <SiteRow />
         <RoomOffers
           offers={builder.offers}
           isMeasured={form.room !== undefined}
