@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { LineItem, Offer, Project, WorkPackage, Zone } from '@aplomb/core';
+import { proposalSchema } from '@aplomb/core';
+import type {
+  ChatMessage,
+  LineItem,
+  Offer,
+  Project,
+  Proposal,
+  WorkPackage,
+  Zone,
+} from '@aplomb/core';
 
 const STAMP = '2026-01-05T10:00:00.000Z';
 const ANY_PROJECT_ID = '00000000-0000-4000-8000-000000000001';
@@ -81,6 +90,23 @@ export function anOffer(fields: Partial<Offer> = {}): Offer {
     date: '2026-01-05',
     trades: ['tiling'],
     amounts: {},
+    updatedAt: STAMP,
+    ...fields,
+  };
+}
+
+export function aProposal(fields: Partial<Proposal> = {}): Proposal {
+  return proposalSchema.parse({ ...aLine({ source: 'assistant' }), ...fields });
+}
+
+export function aMessage(fields: Partial<ChatMessage> = {}): ChatMessage {
+  return {
+    type: 'chatMessage',
+    id: randomUUID(),
+    projectId: ANY_PROJECT_ID,
+    role: 'user',
+    text: 'Hello',
+    createdAt: STAMP,
     updatedAt: STAMP,
     ...fields,
   };

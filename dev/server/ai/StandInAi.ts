@@ -1,7 +1,13 @@
 import type { AiClient, AiTask } from '../../../server/src/shared/ai/AiClient';
 import { ApiError } from '../../../server/src/shared/http/ApiError';
+import { answerCertificate, answerCertificateSummary } from './certificate';
+import { answerChat } from './chat';
 
-const ANSWERS: Partial<Record<AiTask['name'], (task: AiTask) => unknown>> = {};
+const ANSWERS: Partial<Record<AiTask['name'], (task: AiTask) => unknown>> = {
+  chat: answerChat,
+  certificate: answerCertificate,
+  certificateSummary: answerCertificateSummary,
+};
 
 /** Canned answers in place of a model, so that the app can be tried without one. */
 export class StandInAi implements AiClient {

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, without which French plurals are wrong.
 import 'intl-pluralrules';
-import { LANGUAGES, type Language } from '@aplomb/core';
+import { LANGUAGES, LIMITS, type Language } from '@aplomb/core';
 import { createInstance, type i18n } from 'i18next';
 import type { InjectionToken } from 'tsyringe';
 import { assistantStrings } from '../../features/assistant';
@@ -71,8 +71,14 @@ export function createI18n(): i18n {
         { translation: stringsIn(language) },
       ]),
     ),
-    // Strings end up in <Text>, never in HTML.
-    interpolation: { escapeValue: false },
+    interpolation: {
+      // Strings end up in <Text>, never in HTML.
+      escapeValue: false,
+      defaultVariables: {
+        maxLines: LIMITS.linesPerProject,
+        maxPages: LIMITS.pdfPages,
+      },
+    },
   });
   return instance;
 }

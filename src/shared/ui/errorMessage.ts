@@ -1,4 +1,3 @@
-import { LIMITS } from '@aplomb/core';
 import type { TFunction } from 'i18next';
 import { AppError } from '../application/AppError';
 
@@ -8,8 +7,5 @@ export const SHOWN_INLINE = { isErrorShownInline: true };
 /** What happened and what to do next, in the user's language. */
 export function errorMessage(error: unknown, t: TFunction): string {
   const code = error instanceof AppError ? error.code : 'unexpected';
-  return t(`errors.${code}`, {
-    maxLines: LIMITS.linesPerProject,
-    maxPages: LIMITS.pdfPages,
-  });
+  return t(`errors.${code}`);
 }
