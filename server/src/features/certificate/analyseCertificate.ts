@@ -1,10 +1,10 @@
 import type { CertificateReply, Language } from '@aplomb/core';
+import { OptionalModel } from '../../shared/ai/OptionalModel';
 import type { ServerContext } from '../../shared/ServerContext';
 import type { DocumentReading } from './Findings';
 import { askForReading } from './model/askForReading';
 import { askForSummary } from './model/askForSummary';
 import { fillGaps } from './model/fillGaps';
-import { OptionalModel } from './model/OptionalModel';
 import type { DocumentTask } from './readDocument';
 import { noLabel, notACertificate } from './refusals';
 import { fixedSummary } from './wording/fixedSummary';

@@ -1,17 +1,11 @@
-import {
-  AI_TIMEOUT_MS,
-  certificateReplySchema,
-  certificateRequestSchema,
-} from '@aplomb/core';
+import { certificateReplySchema, certificateRequestSchema } from '@aplomb/core';
+import { replyDeadline } from '../../shared/ai/replyDeadline';
 import type { Api } from '../../shared/http/Api';
 import { ApiError } from '../../shared/http/ApiError';
 import { callerSignal } from '../../shared/http/callerSignal';
 import type { ServerContext } from '../../shared/ServerContext';
 import { readFileBytes, requireFile } from '../files';
 import { analyseCertificate } from './analyseCertificate';
-
-/** The reply has to reach the phone before it gives up. */
-const TRAVEL_MS = 5_000;
 
 export function addCertificateRoutes(api: Api, context: ServerContext): void {
   api.post(
@@ -25,7 +19,7 @@ export function addCertificateRoutes(api: Api, context: ServerContext): void {
     },
     async ({ user, body }, reply) => {
       const signal = callerSignal(reply);
-      const deadline = Date.now() + AI_TIMEOUT_MS - TRAVEL_MS;
+      const deadline = replyDeadline();
       const file = await requireFile(context.db, user.id, body.fileKey);
       if (file.mimeType !== 'application/pdf') {
         throw new ApiError('unsupported_file', 'A certificate must be a PDF.');

@@ -21,7 +21,7 @@ export interface CanvasFactory {
 }
 
 interface Surface {
-  canvas: unknown;
+  canvas: Parameters<PDFPageProxy['render']>[0]['canvas'];
   context: {
     imageSmoothingQuality: string;
     getImageData(x: number, y: number, width: number, height: number): Pixels;

@@ -1,4 +1,4 @@
-import { ENERGY_CLASSES } from '@aplomb/core';
+import { ENERGY_CLASSES, groupBy } from '@aplomb/core';
 import { widthOf, type Box } from '../../../shared/documents/Box';
 import {
   QUARTER_TURNS,
@@ -7,7 +7,6 @@ import {
   type QuarterTurn,
   type Sheet,
 } from '../../../shared/documents/Sheet';
-import { agreedValue } from '../document/agreement';
 import type { Classes } from '../rules/classes';
 import { findStaircases, type Staircase } from './staircase';
 
@@ -18,22 +17,32 @@ export interface Scales extends Classes {
 }
 
 const SIDE_PIXELS = { toRead: 1_400, toSpot: 700 };
+const MAJORITY = 0.7;
 /** In heights of the enlarged arrow. */
 const STRIP_LENGTH = 4.5;
 
+/** A column through a letter can mislead, so most columns must agree. */
 function agreedStaircase(found: Staircase[]): Staircase | undefined {
-  const agreed = agreedValue(
-    found.map(({ rank }) => rank),
-    2,
+  const majority = [...groupBy(found, ({ rank }) => rank).values()].find(
+    columns => columns.length > Math.max(1, found.length * MAJORITY),
   );
-  return found.findLast(({ rank }) => rank === agreed);
+  return majority?.at(-1);
 }
 
-function findScales(pixels: Pixels): {
-  energy?: Staircase;
-  emissions?: Staircase;
-} {
-  const found = findStaircases(pixels);
+async function findScales(
+  pixels: Pixels,
+  turn: QuarterTurn = 0,
+): Promise<{ energy?: Staircase; emissions?: Staircase }> {
+  const { data, info } = await toSharp(pixels)
+    .rotate(turn)
+    .removeAlpha()
+    .greyscale()
+    .toBuffer({ resolveWithObject: true });
+  const found = findStaircases({
+    data,
+    width: info.width,
+    height: info.height,
+  });
   return {
     energy: agreedStaircase(found.filter(one => one.isLightestInMiddle)),
     emissions: agreedStaircase(found.filter(one => !one.isLightestInMiddle)),
@@ -43,13 +52,13 @@ function findScales(pixels: Pixels): {
 /** Reads the drawing rather than the letter, which a text layer may hide or get wrong. */
 export async function readScales(sheet: Sheet): Promise<Scales> {
   const pixels = await sheet.draw(sheet.box, SIDE_PIXELS.toRead);
-  const { energy, emissions } = findScales(pixels);
+  const { energy, emissions } = await findScales(pixels);
   if (!energy) {
     return {};
   }
   const pixel = widthOf(sheet.box) / pixels.width;
   const top = energy.enlarged.top * pixel;
-  const bottom = energy.enlarged.bottom * pixel;
+  const bottom = top + energy.enlarged.height * pixel;
   const right = energy.x * pixel;
   const left = Math.max(0, right - (bottom - top) * STRIP_LENGTH);
   return {
@@ -65,10 +74,7 @@ export async function spotEnergyScale(
 ): Promise<QuarterTurn | undefined> {
   const pixels = await sheet.draw(sheet.box, SIDE_PIXELS.toSpot);
   for (const turn of QUARTER_TURNS) {
-    const { data, info } = await toSharp(pixels)
-      .rotate(turn)
-      .toBuffer({ resolveWithObject: true });
-    if (findScales({ data, width: info.width, height: info.height }).energy) {
+    if ((await findScales(pixels, turn)).energy) {
       return turn;
     }
   }

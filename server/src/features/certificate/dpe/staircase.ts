@@ -1,9 +1,15 @@
-import type { Pixels } from '../../../shared/documents/Sheet';
+/** One byte a pixel. JPEG smears colours over an edge but keeps its lightness sharp, and copies are often grey. */
+export interface Greys {
+  data: Uint8Array;
+  width: number;
+  height: number;
+}
 
-/** A stretch of one colour down a column of pixels. */
-export interface Bar {
+/** A stretch of one shade down a column of pixels. */
+interface Bar {
   top: number;
-  bottom: number;
+  height: number;
+  shade: number;
 }
 
 /** Seven bars, each longer than the one above, of which one is enlarged. */
@@ -18,119 +24,86 @@ export interface Staircase {
 }
 
 const STEPS = 7;
-const THINNEST_BAR_PIXELS = 4;
-/** How far a channel may stray within one colour, given JPEG's noise. */
-const COLOUR_NOISE = 20;
-const PAPER_LIGHTNESS = 242;
+/** An outline on a large scale is as thick as a bar of a small one, so each is tried as the thinnest bar. */
+const THINNEST_BAR_PIXELS = [4, 9] as const;
+const JPEG_NOISE = 16;
 /** These are multiples of a plain bar's height. */
-const PLAIN = { min: 0.65, max: 1.35 };
-const ENLARGED = { min: 1.45, max: 3.2 };
-const WIDEST_GAP = 1.2;
+const PLAIN = { min: 0.7, max: 1.3 };
+const ENLARGED = { min: 1.4, max: 3.2 };
+const WIDEST_GAP = 1;
+const SHORTEST_STEP = 0.25;
 
-function heightOfBar(bar: Bar): number {
-  return bar.bottom - bar.top;
-}
-
-function middleOf(bar: Bar): number {
-  return Math.floor((bar.top + bar.bottom) / 2);
-}
-
-function lightnessAt({ data }: Pixels, pixel: number): number {
-  const [red = 0, green = 0, blue = 0] = data.subarray(
-    pixel * 4,
-    pixel * 4 + 3,
-  );
-  return (red + green + blue) / 3;
-}
-
-function isSameColour(
-  { data }: Pixels,
-  first: number,
-  second: number,
-): boolean {
-  for (let channel = 0; channel < 3; channel++) {
-    const difference =
-      (data[first * 4 + channel] ?? 0) - (data[second * 4 + channel] ?? 0);
-    if (Math.abs(difference) > COLOUR_NOISE) {
-      return false;
-    }
-  }
-  return true;
-}
-
-function barsDown(pixels: Pixels, x: number): Bar[] {
-  const at = (y: number): number => y * pixels.width + x;
+function barsDown({ data, width, height }: Greys, x: number): Bar[] {
+  const shadeAt = (y: number): number => data[Math.floor(y) * width + x] ?? 0;
   const bars: Bar[] = [];
   let top = 0;
-  for (let y = 1; y < pixels.height; y++) {
-    // A bar's first pixels are blended with what lies above, so its colour is taken from its middle.
-    const middle = at(Math.floor((top + y) / 2));
-    if (isSameColour(pixels, middle, at(y))) {
-      continue;
+  for (let y = 1; y < height; y++) {
+    // A bar's first pixels are blended with what lies above, so its shade is taken from its middle.
+    const shade = shadeAt((top + y) / 2);
+    if (Math.abs(shadeAt(y) - shade) > JPEG_NOISE) {
+      bars.push({ top, height: y - top, shade });
+      top = y;
     }
-    const isThick = y - top >= THINNEST_BAR_PIXELS;
-    if (isThick && lightnessAt(pixels, middle) < PAPER_LIGHTNESS) {
-      bars.push({ top, bottom: y });
-    }
-    top = y;
   }
-  return bars;
+  const thick = bars.filter(bar => bar.height >= THINNEST_BAR_PIXELS[0]);
+  const paper = Math.max(...thick.map(bar => bar.shade));
+  return thick.filter(bar => paper - bar.shade > JPEG_NOISE);
 }
 
-function rightEndOf(pixels: Pixels, x: number, bar: Bar): number {
-  const row = middleOf(bar) * pixels.width;
-  let end = x;
-  while (end < pixels.width && isSameColour(pixels, row + x, row + end)) {
-    end++;
-  }
-  return end;
+function lengthFrom({ data, width }: Greys, x: number, bar: Bar): number {
+  const row = Math.floor(bar.top + bar.height / 2) * width;
+  return data
+    .subarray(row + x, row + width)
+    .findIndex(shade => Math.abs(shade - bar.shade) > JPEG_NOISE);
 }
 
 function toStaircase(
-  pixels: Pixels,
+  greys: Greys,
   x: number,
   bars: Bar[],
 ): Staircase | undefined {
-  const usual = bars.map(heightOfBar).sort((a, b) => a - b)[3] ?? 0;
+  const usual = bars.map(bar => bar.height).sort((a, b) => a - b)[3] ?? 0;
   const sized = ({ min, max }: typeof PLAIN): Bar[] =>
-    bars.filter(
-      bar => heightOfBar(bar) >= usual * min && heightOfBar(bar) <= usual * max,
-    );
+    bars.filter(({ height }) => height >= usual * min && height <= usual * max);
   const plain = sized(PLAIN);
   const [enlarged] = sized(ENLARGED);
   const isStacked = bars.every(
     (bar, rank) =>
-      bar.top - (bars[rank - 1] ?? bar).bottom <= usual * WIDEST_GAP,
+      (bars[rank + 1]?.top ?? 0) - bar.top - bar.height <= usual * WIDEST_GAP,
   );
   if (!enlarged || plain.length < STEPS - 1 || !isStacked) {
     return undefined;
   }
-  const ends = plain.map(bar => rightEndOf(pixels, x, bar));
-  if (ends.some((end, step) => end - (ends[step - 1] ?? 0) < usual / 4)) {
-    return undefined;
-  }
-  const [first = 0, , , middle = 0] = bars.map(bar =>
-    lightnessAt(pixels, middleOf(bar) * pixels.width + x),
+  const lengths = plain.map(bar => lengthFrom(greys, x, bar));
+  const isStepped = lengths.every(
+    (length, step) =>
+      (lengths[step + 1] ?? Infinity) - length >= usual * SHORTEST_STEP,
   );
+  const [first = 0, , , middle = 0] = bars.map(bar => bar.shade);
   const rank = bars.indexOf(enlarged);
-  return { x, enlarged, rank, isLightestInMiddle: middle > first };
+  // The stroke of a large letter is as tall as an enlarged bar, but short.
+  const isLong = lengthFrom(greys, x, enlarged) > (lengths[rank - 1] ?? 0);
+  return isStepped && isLong
+    ? { x, enlarged, rank, isLightestInMiddle: middle > first }
+    : undefined;
 }
 
-/** Goes by shape alone, so grey copies work too. One staircase is found once for each column that crosses it. */
-export function findStaircases(pixels: Pixels): Staircase[] {
-  const found: Staircase[] = [];
-  for (let x = 0; x < pixels.width; x++) {
-    const bars = barsDown(pixels, x);
-    for (let first = 0; first + STEPS <= bars.length; first++) {
-      const staircase = toStaircase(
-        pixels,
-        x,
-        bars.slice(first, first + STEPS),
+function staircasesAt(greys: Greys, x: number): Staircase[] {
+  const all = barsDown(greys, x);
+  return THINNEST_BAR_PIXELS.flatMap(thinnest => {
+    const bars = all.filter(bar => bar.height >= thinnest);
+    return bars
+      .slice(STEPS - 1)
+      .flatMap(
+        (_, first) =>
+          toStaircase(greys, x, bars.slice(first, first + STEPS)) ?? [],
       );
-      if (staircase) {
-        found.push(staircase);
-      }
-    }
-  }
-  return found;
+  });
+}
+
+/** One staircase is found again for each column that crosses it. */
+export function findStaircases(greys: Greys): Staircase[] {
+  return Array.from({ length: greys.width }, (_, x) =>
+    staircasesAt(greys, x),
+  ).flat();
 }

@@ -1,8 +1,11 @@
 import { HEAT_LOSS_ELEMENTS, type Language } from '@aplomb/core';
 import { z } from 'zod';
+import {
+  LANGUAGE_NAMES,
+  type OptionalModel,
+} from '../../../shared/ai/OptionalModel';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import type { Excerpt } from '../Findings';
-import { LANGUAGE_NAMES, type OptionalModel } from './OptionalModel';
 
 const figure = z.number().nullable();
 

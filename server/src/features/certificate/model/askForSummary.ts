@@ -1,9 +1,12 @@
 import { foldText, type Language } from '@aplomb/core';
 import { z } from 'zod';
+import {
+  LANGUAGE_NAMES,
+  type OptionalModel,
+} from '../../../shared/ai/OptionalModel';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import type { Facts } from '../Findings';
 import { fixedSummary } from '../wording/fixedSummary';
-import { LANGUAGE_NAMES, type OptionalModel } from './OptionalModel';
 
 const summarySchema = z.object({ summary: z.string().trim().min(1).max(800) });
 

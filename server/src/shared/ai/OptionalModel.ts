@@ -1,17 +1,17 @@
 import type { Language } from '@aplomb/core';
 import type { z } from 'zod';
-import type { AiTask } from '../../../shared/ai/AiClient';
-import { readAnswer } from '../../../shared/ai/readAnswer';
-import { toWireSchema } from '../../../shared/ai/toWireSchema';
-import { ApiError } from '../../../shared/http/ApiError';
-import type { ServerContext } from '../../../shared/ServerContext';
+import type { AiTask } from './AiClient';
+import { readAnswer } from './readAnswer';
+import { toWireSchema } from './toWireSchema';
+import { ApiError } from '../http/ApiError';
+import type { ServerContext } from '../ServerContext';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   fr: 'French',
 };
 
-/** A certificate is read with or without a model, so a missing, failing or late one just gives no answer. */
+/** A document is read with or without a model, so a missing, failing or late one just gives no answer. */
 export class OptionalModel {
   constructor(
     private readonly context: Pick<ServerContext, 'ai' | 'log'>,
