@@ -15,6 +15,7 @@ import {
   useProjectRecords,
   useService,
 } from '../../../shared/ui';
+import { perQuality } from '../../prices';
 import { AddRoomUseCase } from '../application/AddRoomUseCase';
 import { sharedQuality } from '../domain/sharedQuality';
 import { useRoomForm, type RoomForm } from './useRoomForm';
@@ -30,7 +31,7 @@ interface AddRoomViewModel {
   toggle: (offer: TemplateLine) => void;
   tickedCount: number;
   /** Absent while the room's size cannot be read. */
-  subtotal?: number;
+  subtotalAt?: Record<Quality, number>;
   hasUnsavedInput: boolean;
   add: () => void;
 }
@@ -84,7 +85,11 @@ export function useAddRoomScreen(context: PricingContext): AddRoomViewModel {
     offers,
     toggle: offer => setTicks({ ...ticks, [tickKey(offer)]: !offer.isTicked }),
     tickedCount: lines.length,
-    subtotal: room && sumLines(lines),
+    subtotalAt:
+      room &&
+      perQuality(level =>
+        sumLines(lines.map(line => ({ ...line, quality: level }))),
+      ),
     hasUnsavedInput:
       !isAdded && (form.isDirty || Object.keys(ticks).length > 0),
     add: form.submitWith(add),

@@ -2,7 +2,7 @@ const en = {
   blank: { title: 'Blank line', detail: 'Your own wording and price' },
   book: {
     title: 'From the price book',
-    detail: 'One service, measured for its zone',
+    detail: 'Search for one service',
     usual: 'Usual work here',
     noMatch: 'No service found. Try another word, or add a blank line.',
     newLineIn: 'New line · {{zone}}',
@@ -10,7 +10,7 @@ const en = {
   },
   room: {
     title: 'Add a room',
-    detail: 'Its usual work, measured and priced',
+    detail: 'All its usual work, priced',
     type: 'Type of room',
     name: 'Name',
     size: 'Size',
@@ -50,7 +50,7 @@ const fr: typeof en = {
   blank: { title: 'Ligne libre', detail: 'Votre désignation et votre prix' },
   book: {
     title: 'Depuis la base de prix',
-    detail: 'Un ouvrage, métré pour sa zone',
+    detail: 'Rechercher un ouvrage',
     usual: 'Travaux courants ici',
     noMatch:
       'Aucun ouvrage trouvé. Essayez un autre mot, ou ajoutez une ligne libre.',
@@ -59,7 +59,7 @@ const fr: typeof en = {
   },
   room: {
     title: 'Ajouter une pièce',
-    detail: 'Ses travaux courants, métrés et chiffrés',
+    detail: 'Ses travaux courants, chiffrés',
     type: 'Type de pièce',
     name: 'Nom',
     size: 'Taille',

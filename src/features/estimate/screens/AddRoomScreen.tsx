@@ -36,14 +36,14 @@ function RoomBuilder({ header, context }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
   const builder = useAddRoomScreen(context);
-  const { form, scope, subtotal, tickedCount } = builder;
+  const { form, scope, quality, subtotalAt, tickedCount } = builder;
   const footer = (
     <>
       <ErrorNotice error={form.submitError} />
       <TotalRow
         isMain
         label={t('estimate.room.subtotal')}
-        figure={subtotal === undefined ? '–' : format.money(subtotal)}
+        figure={subtotalAt ? format.money(subtotalAt[quality]) : '–'}
       />
       <Button
         label={t('estimate.room.add', { count: tickedCount })}
@@ -71,8 +71,11 @@ function RoomBuilder({ header, context }: Props): ReactElement {
           {t(`estimate.room.scopes.${scope}`)}
         </Text>
         <QualityPicker
-          selected={builder.quality}
+          selected={quality}
           onSelect={builder.setQuality}
+          figureAt={level =>
+            subtotalAt ? format.roundMoney(subtotalAt[level]) : '–'
+          }
         />
         <SiteRow />
         <RoomOffers

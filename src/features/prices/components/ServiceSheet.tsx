@@ -13,7 +13,6 @@ import { RECORDS } from '../../../shared/application/tokens';
 import {
   Button,
   ButtonRow,
-  Caption,
   ErrorNotice,
   Pill,
   Sheet,
@@ -74,9 +73,9 @@ export function ServiceSheet({
         {myPrice && <Pill tone="accent" label={t('prices.mine.title')} />}
       </View>
       <Text>{service.description[language]}</Text>
-      <Caption className="mt-2">
+      <Text size="sm" weight="medium" tone="muted" className="mt-2">
         {t('prices.pricesIn', { unit: priceSuffix(service.unit, format) })}
-      </Caption>
+      </Text>
       <LevelsTable service={service} myPrice={myPrice} />
       <Text size="xs" tone="muted">
         {myPrice
