@@ -14,7 +14,7 @@ import {
 
 interface DemoProject extends Pick<
   Project,
-  'name' | 'city' | 'surfaceM2' | 'status' | 'site'
+  'name' | 'city' | 'surfaceM2' | 'status' | 'site' | 'budget' | 'coverPhotoKey'
 > {
   rooms: (Room & { scope: WorkScope })[];
 }
@@ -24,6 +24,8 @@ const DEMO_PROJECTS: DemoProject[] = [
     name: 'Flat in Croix-Rousse',
     city: 'Lyon',
     surfaceM2: 50,
+    budget: 12_000,
+    coverPhotoKey: 'room-living.jpg',
     status: 'estimating',
     site: { floor: 3, hasLift: false },
     rooms: [
@@ -34,6 +36,7 @@ const DEMO_PROJECTS: DemoProject[] = [
     name: 'Family house',
     city: 'Nantes',
     surfaceM2: 112,
+    coverPhotoKey: 'room-kitchen.jpg',
     status: 'ready',
     rooms: [
       { name: 'Kitchen', roomType: 'kitchen', areaM2: 12, scope: 'gut' },

@@ -1,16 +1,25 @@
-import type { Project } from '@aplomb/core';
 import {
   ACCOUNT_SCOPE,
   type RecordRepository,
 } from '../../../shared/application/ports/RecordRepository';
-
-export type ProjectFields = Pick<Project, 'name' | 'city' | 'surfaceM2'>;
+import type {
+  CoverChange,
+  ProjectFields,
+  ReviseProjectUseCase,
+} from './ReviseProjectUseCase';
 
 export class StartProjectUseCase {
-  constructor(private readonly records: RecordRepository) {}
+  constructor(
+    private readonly records: RecordRepository,
+    private readonly reviseProject: ReviseProjectUseCase,
+  ) {}
 
-  /** The caller chooses the id, so that a second tap makes no second project. */
-  async execute(projectId: string, fields: ProjectFields): Promise<void> {
+  /** The caller chooses the id, so that a second try corrects the project and makes no second one. */
+  async execute(
+    projectId: string,
+    fields: ProjectFields,
+    cover: CoverChange,
+  ): Promise<void> {
     await this.records.edit(ACCOUNT_SCOPE, editor => {
       const createdAt = new Date(editor.now).toISOString();
       editor.add(
@@ -19,5 +28,6 @@ export class StartProjectUseCase {
         projectId,
       );
     });
+    await this.reviseProject.execute(projectId, fields, cover);
   }
 }

@@ -1,10 +1,11 @@
+import type { Project } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../../shared/ui';
+import { StoredPicture } from '../../../shared/ui/files';
 
-/** A line drawing of a street, for a project that has no photo. */
-export function ProjectCover(): ReactElement {
+function StreetDrawing(): ReactElement {
   const { accent } = usePalette();
   return (
     <View aria-hidden className="h-32 bg-accent/10">
@@ -32,5 +33,24 @@ export function ProjectCover(): ReactElement {
         </G>
       </Svg>
     </View>
+  );
+}
+
+/** The project's photo, or a drawing while there is none on this phone. */
+export function ProjectCover({
+  project: { id, coverPhotoKey },
+}: {
+  project: Project;
+}): ReactElement {
+  if (!coverPhotoKey) {
+    return <StreetDrawing />;
+  }
+  return (
+    <StoredPicture
+      projectId={id}
+      fileKey={coverPhotoKey}
+      className="h-32"
+      fallback={<StreetDrawing />}
+    />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, FormField, useFormatter } from '../../../shared/ui';
 import type { ProjectForm } from '../hooks/useProjectForm';
+import { CoverField } from './CoverField';
 import { PlaceHint } from './PlaceHint';
 
 export function ProjectFormFields({
@@ -13,6 +14,11 @@ export function ProjectFormFields({
   const format = useFormatter();
   return (
     <>
+      <CoverField
+        project={form.project}
+        change={form.cover}
+        onChange={form.setCover}
+      />
       <FormField
         control={form.control}
         name="name"
@@ -43,6 +49,13 @@ export function ProjectFormFields({
         />
       </FieldRow>
       <PlaceHint typedPlace={form.watch('city')} />
+      <FormField
+        control={form.control}
+        name="budget"
+        label={t('projects.form.budget')}
+        suffix={`€ ${t('projects.exclVat')}`}
+        inputMode="decimal"
+      />
     </>
   );
 }

@@ -37,7 +37,7 @@ export function ProjectTile({
   const date = format.date(updatedAt, isThisYear(updatedAt) ? 'day' : 'short');
   return (
     <PressableCard onPress={onPress}>
-      <ProjectCover />
+      <ProjectCover project={project} />
       <View className="gap-1 p-4">
         <View className="flex-row items-center gap-2">
           <Text size="lg" weight="bold" numberOfLines={2} className="flex-1">

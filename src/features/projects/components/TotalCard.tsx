@@ -1,4 +1,4 @@
-import { roundHalfUp, TRADE_NAMES } from '@aplomb/core';
+import { roundHalfUp, TRADE_NAMES, type Project } from '@aplomb/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ const CHART_COLORS = [
 ];
 
 interface Props {
+  project: Project;
   total: number;
   lineCount: number;
   shares: TradeShare[];
@@ -58,6 +59,7 @@ function ShareChart({ shares }: Pick<Props, 'shares'>): ReactElement {
 }
 
 export function TotalCard({
+  project,
   total,
   lineCount,
   shares,
@@ -70,7 +72,7 @@ export function TotalCard({
       aria-label={t('projects.openEstimate', { total: format.money(total) })}
       onPress={onPress}
     >
-      <ProjectCover />
+      <ProjectCover project={project} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center">
           <View className="flex-1">

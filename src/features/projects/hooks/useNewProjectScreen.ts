@@ -46,7 +46,7 @@ export function useNewProjectScreen(): NewProjectViewModel {
       mode,
       isSuggested: suggested.includes(mode),
       start: form.submitWith(async fields => {
-        await startProject.execute(projectId, fields);
+        await startProject.execute(projectId, fields, form.cover);
         setStartedMode(mode);
       }),
     })),

@@ -9,6 +9,7 @@ import {
   type Loading,
   type PullToRefresh,
 } from '../../../shared/ui';
+import { useFirstPull } from '../../sync';
 import { listProjects, type ListedProject } from '../domain/listedProjects';
 
 interface ProjectsViewModel {
@@ -26,6 +27,7 @@ export function useProjectsScreen(): ProjectsViewModel {
   const navigation = useAppNavigation();
   const records = useScopeRecords(ACCOUNT_SCOPE);
   const digests = useDigests();
+  const firstPull = useFirstPull();
   const refresh = usePullToRefresh();
   const [search, setSearch] = useState('');
   const projects = useMemo(
@@ -38,7 +40,7 @@ export function useProjectsScreen(): ProjectsViewModel {
   );
 
   return {
-    loading: [records, digests].find(query => !query.isSuccess),
+    loading: [records, digests].find(query => !query.isSuccess) ?? firstPull,
     hasProjects: projects.length > 0,
     matches,
     search,

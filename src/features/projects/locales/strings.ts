@@ -21,9 +21,21 @@ const en = {
     nameExample: 'Flat in Croix-Rousse',
     city: 'Address or city',
     surface: 'Surface',
+    budget: 'Budget',
     knownPlace: 'Prices for {{place}}.',
     unknownPlace:
       'Place not recognised, so national prices apply. A postcode works best.',
+  },
+  cover: {
+    title: 'Cover photo',
+    add: 'Add a cover photo',
+    change: 'Change the cover photo',
+    remove: 'Remove the photo',
+  },
+  budget: {
+    under: '{{gap}} under your {{budget}} budget',
+    over: '{{gap}} over your {{budget}} budget',
+    exact: 'Exactly on your {{budget}} budget',
   },
   startWith: 'Start with',
   suggested: 'Suggested',
@@ -42,6 +54,9 @@ const en = {
   noLines: 'Open the estimate to add lines',
   actions: 'Project actions',
   edit: 'Edit project',
+  duplicate: 'Duplicate project',
+  duplicated: 'Project duplicated',
+  copySuffix: '(copy)',
   delete: 'Delete project',
   deleted: '“{{name}}” deleted',
 };
@@ -69,9 +84,21 @@ const fr: typeof en = {
     nameExample: 'Appartement à la Croix-Rousse',
     city: 'Adresse ou ville',
     surface: 'Surface',
+    budget: 'Budget',
     knownPlace: 'Prix appliqués : {{place}}.',
     unknownPlace:
       'Lieu non reconnu : les prix nationaux s’appliquent. Essayez un code postal.',
+  },
+  cover: {
+    title: 'Photo du bien',
+    add: 'Ajouter une photo du bien',
+    change: 'Changer la photo du bien',
+    remove: 'Retirer la photo',
+  },
+  budget: {
+    under: '{{gap}} de marge sur votre budget de {{budget}}',
+    over: '{{gap}} au-dessus de votre budget de {{budget}}',
+    exact: 'Tout juste dans votre budget de {{budget}}',
   },
   startWith: 'Commencer par',
   suggested: 'Conseillé',
@@ -87,6 +114,9 @@ const fr: typeof en = {
   noLines: 'Ouvrez l’estimation pour ajouter des lignes',
   actions: 'Actions du projet',
   edit: 'Modifier le projet',
+  duplicate: 'Dupliquer le projet',
+  duplicated: 'Projet dupliqué',
+  copySuffix: '(copie)',
   delete: 'Supprimer le projet',
   deleted: '« {{name}} » supprimé',
 };

@@ -1,24 +1,22 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHeader,
   IconButton,
-  IconRow,
   joinDetails,
   Screen,
   ScreenScroll,
-  Sheet,
   useFormatter,
 } from '../../../shared/ui';
+import { UploadProgress } from '../../../shared/ui/files';
 import { AssistantRow } from '../../assistant';
 import { CertificateRow } from '../../certificate';
 import { OffersRow } from '../../offers';
 import { PlansRow } from '../../plans';
 import { SavedRenderings, VisualizeRow } from '../../visualize';
-import { EditProjectSheet } from '../components/EditProjectSheet';
+import { BudgetNotice } from '../components/BudgetNotice';
+import { ProjectActionsSheet } from '../components/ProjectActionsSheet';
 import { TotalCard } from '../components/TotalCard';
 import { useProjectScreen } from '../hooks/useProjectScreen';
 
@@ -36,7 +34,7 @@ export function ProjectScreen(): ReactElement {
           icon={Ellipsis}
           tone="default"
           label={t('projects.actions')}
-          onPress={() => view.openSheet('actions')}
+          onPress={view.showActions}
         />
       }
     />
@@ -45,12 +43,22 @@ export function ProjectScreen(): ReactElement {
   return (
     <Screen header={header}>
       <ScreenScroll>
+        {project.coverPhotoKey ? (
+          <UploadProgress
+            fileKey={project.coverPhotoKey}
+            subject={t('projects.cover.title')}
+          />
+        ) : null}
         <TotalCard
+          project={project}
           total={view.total}
           lineCount={view.lineCount}
           shares={view.shares}
           onPress={view.openEstimate}
         />
+        {project.budget ? (
+          <BudgetNotice budget={project.budget} total={view.total} />
+        ) : null}
         <AssistantRow />
         <CertificateRow />
         <VisualizeRow />
@@ -58,27 +66,8 @@ export function ProjectScreen(): ReactElement {
         <OffersRow />
         <SavedRenderings />
       </ScreenScroll>
-      {view.sheet === 'actions' && (
-        <Sheet title={t('projects.actions')} onClose={view.closeSheet}>
-          <IconRow
-            icon={Pencil}
-            title={t('projects.edit')}
-            onPress={() => view.openSheet('edit')}
-          />
-          <IconRow
-            icon={Trash}
-            tone="destructive"
-            title={t('projects.delete')}
-            onPress={view.deleteProject}
-          />
-        </Sheet>
-      )}
-      {view.sheet === 'edit' && (
-        <EditProjectSheet
-          project={project}
-          onSave={view.saveChanges}
-          onClose={view.closeSheet}
-        />
+      {view.isShowingActions && (
+        <ProjectActionsSheet onClose={view.hideActions} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { hasErrorCode, type AppErrorCode } from '../../application/AppError';
 import type { RecordRepository } from '../../application/ports/RecordRepository';
 import type { Synchronizer } from '../../application/ports/Synchronizer';
 import type { UploadState } from '../../application/ports/UserFiles';
+import { SingleFlight } from '../../application/SingleFlight';
 import type { FileErrand, FileOutbox } from './FileOutbox';
 import type { FilesApi } from './FilesApi';
 import { isFileInUse } from './isFileInUse';
@@ -25,7 +26,7 @@ export class FileCourier {
     () => ({}),
   );
   private readonly turns = new Semaphore(ERRANDS_AT_ONCE);
-  private readonly running = new Map<string, Promise<void>>();
+  private readonly running = new SingleFlight<void>();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
@@ -43,16 +44,10 @@ export class FileCourier {
 
   /** Joins the key's errand if it is under way, and starts it otherwise. */
   run({ key, action }: FileErrand): Promise<void> {
-    const underWay = this.running.get(key);
-    if (underWay) {
-      return underWay;
-    }
-    this.show(key, action === 'upload' ? { progress: 0 } : undefined);
-    const started = this.turns
-      .runExclusive(() => this.finish(key))
-      .finally(() => this.running.delete(key));
-    this.running.set(key, started);
-    return started;
+    return this.running.run(key, () => {
+      this.show(key, action === 'upload' ? { progress: 0 } : undefined);
+      return this.turns.runExclusive(() => this.finish(key));
+    });
   }
 
   async runAll(): Promise<void> {

@@ -7,6 +7,7 @@ import type { PickedFile } from '../../application/ports/PickedFile';
 import type { RecordRepository } from '../../application/ports/RecordRepository';
 import type { FileLabel, ShareSheet } from '../../application/ports/ShareSheet';
 import type { UserFiles } from '../../application/ports/UserFiles';
+import { SingleFlight } from '../../application/SingleFlight';
 import type { FileCourier } from './FileCourier';
 import type { FileOutbox } from './FileOutbox';
 import type { FilesApi } from './FilesApi';
@@ -15,7 +16,7 @@ import { isOfProject, localName } from './localNames';
 
 /** A key's bytes never change, so a file that is on the phone is never fetched again. */
 export class LocalUserFiles implements UserFiles {
-  private readonly downloads = new Map<string, Promise<void>>();
+  private readonly downloads = new SingleFlight<void>();
 
   constructor(
     private readonly folder: FileFolder,
@@ -51,13 +52,7 @@ export class LocalUserFiles implements UserFiles {
 
   async localUri(projectId: string, key: string): Promise<string> {
     const name = localName(projectId, key);
-    const download =
-      this.downloads.get(name) ??
-      this.downloadIfMissing(key, name).finally(() =>
-        this.downloads.delete(name),
-      );
-    this.downloads.set(name, download);
-    await download;
+    await this.downloads.run(name, () => this.downloadIfMissing(key, name));
     return this.folder.uriOf(name);
   }
 

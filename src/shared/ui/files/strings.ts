@@ -3,7 +3,6 @@ const en = {
   chooseFromGallery: 'Choose from the gallery',
   openSettings: 'Open settings',
   uploading: 'Uploading',
-  percent: '{{percent}}%',
   waiting: 'This file will be uploaded when you are back online.',
   pictureMissing: 'This picture is not on this phone yet',
   refused: {
@@ -23,7 +22,6 @@ const fr: typeof en = {
   chooseFromGallery: 'Choisir dans la galerie',
   openSettings: 'Ouvrir les réglages',
   uploading: 'Envoi en cours',
-  percent: '{{percent}} %',
   waiting: 'Ce fichier sera envoyé dès le retour de la connexion.',
   pictureMissing: 'Cette image n’est pas encore sur ce téléphone',
   refused: {

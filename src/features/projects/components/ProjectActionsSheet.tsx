@@ -1,0 +1,73 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ErrorNotice,
+  IconRow,
+  Sheet,
+  Spinner,
+} from '../../../shared/ui';
+import { useProjectActions } from '../hooks/useProjectActions';
+import { ProjectFormFields } from './ProjectFormFields';
+
+/** The form takes the menu's place in the same sheet: iOS cannot present one while another closes. */
+export function ProjectActionsSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { form, ...actions } = useProjectActions(onClose);
+  const [isEditing, setIsEditing] = useState(false);
+
+  if (isEditing) {
+    const footer = (
+      <>
+        <ErrorNotice error={form.submitError} />
+        <Button
+          label={t('common.save')}
+          isBusy={form.isSubmitting}
+          onPress={actions.save}
+        />
+      </>
+    );
+    return (
+      <Sheet
+        title={t('projects.edit')}
+        hasUnsavedInput={form.isDirty}
+        onClose={onClose}
+        footer={footer}
+      >
+        <ProjectFormFields form={form} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={t('projects.actions')} onClose={onClose}>
+      <ErrorNotice error={actions.duplicateError} onRetry={actions.duplicate} />
+      <IconRow
+        icon={Pencil}
+        title={t('projects.edit')}
+        isDisabled={actions.isDuplicating}
+        onPress={() => setIsEditing(true)}
+      />
+      <IconRow
+        icon={Copy}
+        title={t('projects.duplicate')}
+        isDisabled={actions.isDuplicating}
+        trailing={actions.isDuplicating ? <Spinner /> : undefined}
+        onPress={actions.duplicate}
+      />
+      <IconRow
+        icon={Trash}
+        tone="destructive"
+        title={t('projects.delete')}
+        isDisabled={actions.isDuplicating}
+        onPress={actions.deleteProject}
+      />
+    </Sheet>
+  );
+}
