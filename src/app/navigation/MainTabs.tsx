@@ -12,7 +12,7 @@ import { PricesScreen } from '../../features/prices';
 import { ProjectsScreen } from '../../features/projects';
 import { SettingsScreen } from '../../features/settings';
 import { usePalette } from '../../shared/ui';
-import { guardedScreen } from './screenLayouts';
+import { tabScreen } from './screenLayouts';
 
 const Tabs = createBottomTabNavigator();
 
@@ -39,7 +39,7 @@ export function MainTabs(): ReactElement {
     },
   };
   return (
-    <Tabs.Navigator screenOptions={options} screenLayout={guardedScreen}>
+    <Tabs.Navigator screenOptions={options} screenLayout={tabScreen}>
       <Tabs.Screen
         name="Projects"
         component={ProjectsScreen}

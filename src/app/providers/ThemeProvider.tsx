@@ -1,10 +1,9 @@
 import { colorScheme } from 'nativewind';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import { PREFERENCES } from '../../shared/application/tokens';
 import { useObserved, useService } from '../../shared/ui';
-import { SchemeContext } from '../../shared/ui/theme/theme';
-import { ThemeRoot } from '../../shared/ui/theme/ThemeRoot';
+import { SCHEME_VARIABLES, SchemeContext } from '../../shared/ui/theme/theme';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const appearance = useObserved(
@@ -22,7 +21,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <ThemeRoot>{children}</ThemeRoot>
+      <View className="flex-1" style={SCHEME_VARIABLES[scheme]}>
+        {children}
+      </View>
     </SchemeContext>
   );
 }

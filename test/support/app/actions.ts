@@ -5,14 +5,13 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Modal } from 'react-native';
 import type { TestPhone } from './TestPhone';
 
 type Name = string | RegExp;
 
 /** What a finger can reach: the topmost sheet, or else the screen. */
 export function inFront() {
-  const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  const sheet = screen.UNSAFE_queryAllByProps({ role: 'dialog' }).at(-1);
   return sheet ? within(sheet) : screen;
 }
 

@@ -8,15 +8,16 @@ import {
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardQuestion } from '../forms/DiscardQuestion';
-import { ThemeRoot } from '../theme/ThemeRoot';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { SlideUp } from './SlideUp';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
@@ -41,6 +42,7 @@ export function Sheet({
   const [isAsking, setIsAsking] = useState(false);
   const requestClose = (): void =>
     hasUnsavedInput ? setIsAsking(true) : onClose();
+  useAndroidBack(requestClose);
   const bottom = isAsking ? (
     <DiscardQuestion onDiscard={onClose} onKeep={() => setIsAsking(false)} />
   ) : (
@@ -48,27 +50,21 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={requestClose}
-    >
-      <ThemeRoot>
-        <KeyboardAvoidingView
-          behavior="padding"
-          className="flex-1 justify-end bg-black/50"
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={requestClose}
-            className="grow"
-            style={{ minHeight: insets.top + 12 }}
-          />
+    <Overlay>
+      <KeyboardAvoidingView
+        behavior="padding"
+        className="flex-1 justify-end bg-black/50"
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          className="grow"
+          style={{ minHeight: insets.top + 12 }}
+        />
+        <SlideUp>
           <View
-            aria-modal
+            onAccessibilityEscape={requestClose}
             className="w-full max-w-xl shrink self-center rounded-t-3xl bg-card"
             style={{ paddingBottom: insets.bottom }}
           >
@@ -95,8 +91,8 @@ export function Sheet({
               </View>
             ) : null}
           </View>
-        </KeyboardAvoidingView>
-      </ThemeRoot>
-    </Modal>
+        </SlideUp>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }

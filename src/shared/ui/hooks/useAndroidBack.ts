@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes Android's back button for as long as the component is shown. The last one shown wins. */
+export function useAndroidBack(onBack: () => void): void {
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBack(),
+    );
+    return () => subscription.remove();
+  }, []);
+}
