@@ -1,4 +1,9 @@
-import { parentProjectId, UNDO_WINDOW_MS, type AnyRecord } from '@aplomb/core';
+import {
+  parentProjectId,
+  UNDO_WINDOW_MS,
+  type AnyRecord,
+  type PushReply,
+} from '@aplomb/core';
 import type { Queryable } from '../../shared/database/openDatabase';
 import { ApiError } from '../../shared/http/ApiError';
 import { addJob } from '../../shared/jobs/addJob';
@@ -93,5 +98,15 @@ export function preparePush(db: Queryable): PushRecords {
       !winners.some(isDeletedProject) &&
       (await statements.save(ownerId, counter, winners));
     return isSaved ? outcomes : pushUnderLock(db, ownerId, parsed);
+  };
+}
+
+export function toPushReply(outcomes: MergeOutcome[]): PushReply {
+  return {
+    results: outcomes.map(({ record, error }) => ({
+      record,
+      error: error?.toReply(),
+    })),
+    serverTime: new Date().toISOString(),
   };
 }

@@ -11,7 +11,7 @@ import type { Api } from '../../shared/http/Api';
 import { ApiError } from '../../shared/http/ApiError';
 import type { ServerContext } from '../../shared/ServerContext';
 import { pullRecords } from './pullRecords';
-import { preparePush } from './pushRecords';
+import { preparePush, toPushReply } from './pushRecords';
 
 /** Records were checked on their way in. Checking them again would let one row of another release block a user's pulls. */
 function serializerCompiler(): (reply: unknown) => string {
@@ -59,16 +59,8 @@ export function addRecordRoutes(api: Api, { db }: ServerContext): void {
         response: { 200: pushReplySchema },
       },
     },
-    async ({ user, body }) => {
-      const outcomes = await pushRecords(user.id, body.records);
-      return {
-        results: outcomes.map(({ record, error }) => ({
-          record,
-          error: error?.toReply(),
-        })),
-        serverTime: new Date().toISOString(),
-      };
-    },
+    async ({ user, body }) =>
+      toPushReply(await pushRecords(user.id, body.records)),
   );
 
   api.get(
