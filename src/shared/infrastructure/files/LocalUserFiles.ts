@@ -17,6 +17,7 @@ import { isOfProject, localName } from './localNames';
 /** A key's bytes never change, so a file that is on the phone is never fetched again. */
 export class LocalUserFiles implements UserFiles {
   private readonly downloads = new SingleFlight<void>();
+  private isErased = false;
 
   constructor(
     private readonly folder: FileFolder,
@@ -103,6 +104,7 @@ export class LocalUserFiles implements UserFiles {
   }
 
   async eraseAll(): Promise<void> {
+    this.isErased = true;
     await this.outbox.drop(() => true);
     await this.folder.clear();
   }
@@ -125,6 +127,11 @@ export class LocalUserFiles implements UserFiles {
   private async downloadIfMissing(key: string, name: string): Promise<void> {
     if (!(await this.folder.has(name))) {
       await this.remote.download(key, name);
+    }
+    // The user may have signed out meanwhile.
+    if (this.isErased) {
+      await this.folder.remove(name);
+      throw new AppError('unauthorized');
     }
   }
 
