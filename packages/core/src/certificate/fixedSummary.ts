@@ -66,7 +66,7 @@ export function fixedSummary(
   {
     label,
     kwhPerM2Year,
-    heatLoss: [largest],
+    heatLoss,
   }: Pick<CertificateReply, 'label' | 'kwhPerM2Year' | 'heatLoss'>,
   language: Language,
 ): string {
@@ -76,6 +76,7 @@ export function fixedSummary(
   if (kwhPerM2Year !== undefined) {
     sentences.push(wording.energy(format.number(kwhPerM2Year)));
   }
+  const [largest] = [...heatLoss].sort((a, b) => b.percent - a.percent);
   if (largest) {
     const share = format.percent(largest.percent / 100);
     sentences.push(

@@ -1,4 +1,8 @@
-import type { CertificateReply, Language } from '@aplomb/core';
+import {
+  fixedSummary,
+  type CertificateReply,
+  type Language,
+} from '@aplomb/core';
 import { OptionalModel } from '../../shared/ai/OptionalModel';
 import type { ServerContext } from '../../shared/ServerContext';
 import type { DocumentReading } from './Findings';
@@ -7,7 +11,6 @@ import { askForSummary } from './model/askForSummary';
 import { fillGaps } from './model/fillGaps';
 import type { DocumentTask } from './readDocument';
 import { noLabel, notACertificate } from './refusals';
-import { fixedSummary } from './wording/fixedSummary';
 import { titlePack } from './wording/titlePack';
 
 interface Analysis extends DocumentTask {

@@ -21,6 +21,9 @@ const SEGMENTATIONS = {
   line: Tesseract.PSM.SINGLE_LINE,
 };
 
+/** Cropped tight, 48 is read as 418. */
+const LINE_MARGIN_PIXELS = 20;
+
 const LANGUAGE_FOLDER = join(
   dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/fra')),
   '4.0.0_best_int',
@@ -68,20 +71,23 @@ export class Ocr {
       user_defined_dpi: '300',
       debug_file: '/dev/null',
     });
-    const picture = await retouch(pixels, request);
+    const margin = request.layout === 'line' ? LINE_MARGIN_PIXELS : 0;
+    const picture = await retouch(pixels, request, margin);
     const { data } = await engine.recognize(picture, {}, { blocks: true });
     const phrases = (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)
       .flatMap(phrasesOf);
     const scale = widthOf(region) / pixels.width;
-    const stretch = request.stretch ?? 1;
+    const toX = (x: number): number =>
+      region.left + ((x - margin) * scale) / (request.stretch ?? 1);
+    const toY = (y: number): number => region.top + (y - margin) * scale;
     return joinIntoLines(phrases).map(line => ({
       text: line.text,
-      left: region.left + (line.left * scale) / stretch,
-      top: region.top + line.top * scale,
-      right: region.left + (line.right * scale) / stretch,
-      bottom: region.top + line.bottom * scale,
+      left: toX(line.left),
+      top: toY(line.top),
+      right: toX(line.right),
+      bottom: toY(line.bottom),
     }));
   }
 

@@ -18,6 +18,7 @@ const SHARPENING = { sigma: 3, m1: 2, m2: 2, y2: 60, y3: 60 };
 export function retouch(
   { data, width, height }: Pixels,
   { isBlackOnly, stretch = 1, isSharpened }: Retouching,
+  marginPixels: number,
 ): Promise<Buffer> {
   const greys = new Uint8ClampedArray(width * height);
   for (let pixel = 0; pixel < greys.length; pixel++) {
@@ -30,6 +31,13 @@ export function retouch(
   }
   const picture = sharp(greys, { raw: { width, height, channels: 1 } })
     .resize(Math.round(width * stretch), height, { fit: 'fill' })
+    .extend({
+      top: marginPixels,
+      bottom: marginPixels,
+      left: marginPixels,
+      right: marginPixels,
+      background: 'white',
+    })
     .toColourspace('b-w')
     .png({ compressionLevel: 1 });
   return (isSharpened ? picture.sharpen(SHARPENING) : picture).toBuffer();

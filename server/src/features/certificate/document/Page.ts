@@ -19,6 +19,8 @@ const CLOSE_LOOKS = [
 
 /** One page, as its text layer has it and as OCR sees it. */
 export class Page {
+  /** Each distinct line that OCR has read here so far. */
+  readonly textsSeen = new Set<string>();
   private recognised?: Promise<Line[]>;
 
   constructor(
@@ -36,7 +38,9 @@ export class Page {
   }
 
   async recognise(request: OcrRequest): Promise<Line[]> {
-    return (await this.ocr.read(this.sheet, request)).map(toLine);
+    const lines = await this.ocr.read(this.sheet, request);
+    lines.forEach(line => this.textsSeen.add(line.text));
+    return lines.map(toLine);
   }
 
   recogniseAll(): Promise<Line[]> {

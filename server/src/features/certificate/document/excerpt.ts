@@ -16,9 +16,10 @@ const ENERGY_PER_SURFACE =
   /kwh\W{0,3}(ep)?\W{0,3}(\/|per|par)\W{0,3}(m|square)/;
 const SURFACE = /\d ?(m[2?*"]|square met)/;
 
-function textOf({ lines }: ReadPage): string {
-  return lines
-    .map(line => line.text)
+/** A page in text may hold a picture, and what OCR saw of it comes first. */
+function textOf({ page, lines, isScanned }: ReadPage): string {
+  const inPictures = isScanned ? [] : page.textsSeen;
+  return [...inPictures, ...lines.map(line => line.text)]
     .join('\n')
     .slice(0, MOST_CHARACTERS_A_PAGE);
 }

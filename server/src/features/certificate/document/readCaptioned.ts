@@ -23,19 +23,23 @@ function parseFrom<Value>(
     .find(value => value !== undefined);
 }
 
-/** Takes a value from the text layer as it is, and from a scan only if several readings agree. */
+export interface Readings<Value> {
+  all: Value[];
+  /** The text layer's value, or the one that clearly leads among a scan's readings. */
+  agreed?: Value;
+}
+
 export async function readCaptioned<Value>(
   { page, lines, isScanned }: ReadPage,
   field: Captioned<Value>,
-): Promise<Value | undefined> {
+): Promise<Readings<Value>> {
   const caption = findLine(lines, field.caption);
-  if (!caption || !isScanned) {
-    return parseFrom(lines, field);
-  }
-  const looks = await page.lookClosely(
-    around(caption, field.reach),
-    heightOf(caption),
-  );
-  const readings = [lines, ...looks].map(look => parseFrom(look, field));
-  return agreedValue(readings, CLEAR_LEAD);
+  const looks =
+    caption && isScanned
+      ? await page.lookClosely(around(caption, field.reach), heightOf(caption))
+      : [];
+  const all = [lines, ...looks]
+    .map(look => parseFrom(look, field))
+    .filter(value => value !== undefined);
+  return { all, agreed: agreedValue(all, isScanned ? CLEAR_LEAD : 1) };
 }

@@ -9,15 +9,18 @@ import {
 import type { Pixels, Sheet } from '../../../shared/documents/Sheet';
 import { around, findLine, leftToRight, type Line } from '../document/lines';
 import type { Page } from '../document/Page';
-import { numberIn } from './frenchNumber';
+import type { Figures } from '../rules/classes';
+import { numberIn } from '../document/numbers';
 
 /** The box beside the label's arrow: energy on the left and emissions on the right, each above its unit. */
-export interface LabelBox {
-  kwh?: number;
-  co2?: number;
+export interface LabelBox extends Figures {
   /** The class at whose height the box stands. */
   row?: EnergyClass;
 }
+
+/** Each figure as OCR reads it, several times over. */
+export type SeenFigures = Record<keyof Figures, number[]>;
+export const NOTHING_SEEN: SeenFigures = { kwh: [], co2: [] };
 
 /** Final energy is printed nearby, but with its figure before the unit. */
 const ENERGY_UNIT = /^\W*kwh ?(ep)?\/m/;
@@ -90,15 +93,14 @@ async function findFigures(sheet: Sheet, strip: Box): Promise<Box[]> {
     .filter(cell => widthOf(cell) > height * NARROWEST_CELL);
 }
 
-/** Each figure as OCR reads it, several times over. */
 export async function recogniseLabelBox(
   page: Page,
   strip?: Box,
-): Promise<{ kwh: number[]; co2: number[] }> {
+): Promise<SeenFigures> {
   const cells = strip ? await findFigures(page.sheet, strip) : [];
   const [energy, emissions] = cells.slice(-2);
   if (!strip || !energy || !emissions) {
-    return { kwh: [], co2: [] };
+    return NOTHING_SEEN;
   }
   const readingsOf = async (cell: Box): Promise<number[]> => {
     const textHeight = heightOf(strip) * FIGURE.height;

@@ -13,7 +13,7 @@ import {
 import { agreedValue } from '../document/agreement';
 import type { Line } from '../document/lines';
 import { isWholeHeatLoss } from '../rules/checks';
-import { numberIn } from './frenchNumber';
+import { numberIn } from '../document/numbers';
 
 /** Loose enough for OCR's slips, such as "rn" for "m". */
 const CAPTIONS: Record<HeatLossElement, RegExp> = {
@@ -76,7 +76,7 @@ function groupByPlace(figures: Line[]): Line[][] {
 }
 
 /**
- * The six shares, or none unless they add up. `lines` may hold several readings of the diagram,
+ * The shares, or none unless they add up. `lines` may hold several readings of the diagram,
  * and a figure must then be read `lead` times more often than any rival.
  */
 export function parseLossDiagram(lines: Line[], lead: number): HeatLoss[] {
@@ -96,7 +96,5 @@ export function parseLossDiagram(lines: Line[], lead: number): HeatLoss[] {
   const losses = shares.flatMap(({ element = last, percent }) =>
     element ? [{ element, percent }] : [],
   );
-  const isWhole =
-    losses.length === HEAT_LOSS_ELEMENTS.length && isWholeHeatLoss(losses);
-  return isWhole ? losses : [];
+  return isWholeHeatLoss(losses) ? losses : [];
 }

@@ -1,4 +1,4 @@
-import type { HeatLoss } from '@aplomb/core';
+import { HEAT_LOSS_ELEMENTS, type HeatLoss } from '@aplomb/core';
 import {
   boxAround,
   heightOf,
@@ -43,10 +43,11 @@ function locateDiagram(lines: Line[]): Box | undefined {
     return underTitle(title);
   }
   const shares = lines.filter(isShare);
-  if (!shares.some(share => elementAbove(share, lines))) {
+  const captioned = shares.find(share => elementAbove(share, lines));
+  if (!captioned) {
     return undefined;
   }
-  const spread = shares.reduce<Box>(boxAround, shares[0] as Box);
+  const spread = shares.reduce<Box>(boxAround, captioned);
   return withMargin(spread, Math.max(widthOf(spread), heightOf(spread)) / 4);
 }
 
@@ -55,14 +56,15 @@ async function recogniseDiagram(
   region: Box,
 ): Promise<HeatLoss[]> {
   const readings = [...lines];
+  let losses: HeatLoss[] = [];
   for (const look of LOOKS) {
     readings.push(...(await page.recognise({ ...look, region })));
-    const losses = parseLossDiagram(readings, 2);
-    if (losses.length > 0) {
-      return losses;
+    losses = parseLossDiagram(readings, 2);
+    if (losses.length === HEAT_LOSS_ELEMENTS.length) {
+      break;
     }
   }
-  return [];
+  return losses;
 }
 
 export async function readHeatLoss(body: ReadPage[]): Promise<HeatLoss[]> {

@@ -8,7 +8,7 @@ import {
 import { NO_FINDINGS, type Findings } from '../Findings';
 import { classOf } from '../rules/classes';
 import { BEFORE_2021 } from '../rules/thresholds';
-import { FRENCH_NUMBER, numberIn } from './frenchNumber';
+import { FRENCH_NUMBER, numberIn } from '../document/numbers';
 import { SURFACE } from './totals';
 
 /** Forms 6.1, 6.2 and 6.A are for homes. Shops and offices have the same captions and other thresholds. */
@@ -37,16 +37,16 @@ export async function readOlderDpe(pages: ReadPage[]): Promise<Findings> {
     ({ lines }) =>
       findLine(lines, FORM_FOR_A_HOME) && findLine(lines, ENERGY.caption),
   );
-  const kwh = cover && (await readCaptioned(cover, ENERGY));
+  const kwh = cover && (await readCaptioned(cover, ENERGY)).agreed;
   if (!cover || !kwh) {
     return NO_FINDINGS;
   }
-  const co2 = await readCaptioned(cover, EMISSIONS);
+  const { agreed: co2 } = await readCaptioned(cover, EMISSIONS);
   return {
     ...NO_FINDINGS,
     label: classOf(kwh, BEFORE_2021.kwh),
     ghgClass: co2 === undefined ? undefined : classOf(co2, BEFORE_2021.co2),
     kwhPerM2Year: kwh,
-    surfaceM2: await readCaptioned(cover, SURFACE),
+    surfaceM2: (await readCaptioned(cover, SURFACE)).agreed,
   };
 }

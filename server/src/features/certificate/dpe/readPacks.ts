@@ -6,14 +6,14 @@ import type { ReadPage } from '../document/Page';
 import { readCaptioned } from '../document/readCaptioned';
 import type { PrintedPack, PrintedWork } from '../Findings';
 import { isCostRange } from '../rules/checks';
-import { FRENCH_NUMBER, toNumber } from './frenchNumber';
+import { FRENCH_NUMBER, toNumber } from '../document/numbers';
 import { descriptionColumn, parseWorks } from './worksTable';
 
 const HEADINGS = [
   { priority: 'essential', caption: /^.{0,9}travaux essentiels/ },
   { priority: 'toConsider', caption: /^.{0,9}travaux a envisager/ },
 ] as const;
-const TABLE_HEADER = /^\W*performance recommandee/;
+const TABLE_HEADER = /^\W*(lot$|performance recommandee)/;
 const TABLE_ENDS = [/^\W*commentaires?\b/, ...HEADINGS.map(one => one.caption)];
 const COST_RANGE = new RegExp(
   `estime[^\\d]{0,10}${FRENCH_NUMBER}[ €|]*(?:a|et|-)[ |]*${FRENCH_NUMBER}[ |]*€`,
@@ -28,21 +28,18 @@ function parseCost(heading: Line, lines: Line[]): WorksPack['cost'] {
   return isCostRange(min, max) ? { min, max, currency: 'EUR' } : undefined;
 }
 
-function tableUnder(heading: Line, { page, lines }: ReadPage): Box {
+function tableFrom(top: number, { page, lines }: ReadPage): Box {
   const end = lines.find(
     line =>
-      centreOf(line).y > heading.bottom &&
+      centreOf(line).y > top &&
       TABLE_ENDS.some(pattern => pattern.test(line.folded)),
   );
   const { box } = page.sheet;
-  return { ...box, top: heading.bottom, bottom: end?.top ?? box.bottom };
+  return { ...box, top, bottom: end?.top ?? box.bottom };
 }
 
-async function readWorks(
-  heading: Line,
-  read: ReadPage,
-): Promise<PrintedWork[]> {
-  const region = tableUnder(heading, read);
+async function readWorks(top: number, read: ReadPage): Promise<PrintedWork[]> {
+  const region = tableFrom(top, read);
   const share = longerSideOf(region) / longerSideOf(read.page.sheet.box);
   const table = read.isScanned
     ? await read.page.recognise({
@@ -55,16 +52,8 @@ async function readWorks(
   return parseWorks(descriptionColumn(table));
 }
 
-/** The header of a table that began on the page before: no heading stands above it. */
-function findContinuedTable(lines: Line[]): Line | undefined {
-  const header = findLine(lines, TABLE_HEADER);
-  const above = lines.filter(line => header && line.top < header.top);
-  const hasHeading = HEADINGS.some(({ caption }) => findLine(above, caption));
-  return hasHeading ? undefined : header;
-}
-
 export function hasWorksTable({ lines }: ReadPage): boolean {
-  return [TABLE_HEADER, ...HEADINGS.map(one => one.caption)].some(pattern =>
+  return [TABLE_HEADER, ...TABLE_ENDS].some(pattern =>
     findLine(lines, pattern),
   );
 }
@@ -73,16 +62,20 @@ export function hasWorksTable({ lines }: ReadPage): boolean {
 export async function readPacks(body: ReadPage[]): Promise<PrintedPack[]> {
   const packs: PrintedPack[] = [];
   for (const read of body) {
-    const continued = findContinuedTable(read.lines);
-    if (continued) {
-      packs.at(-1)?.works.push(...(await readWorks(continued, read)));
+    const unfinished = packs.at(-1);
+    if (unfinished && hasWorksTable(read)) {
+      unfinished.works.push(...(await readWorks(0, read)));
     }
     for (const { priority, caption } of HEADINGS) {
       const heading = findLine(read.lines, caption);
       if (heading) {
         const field = { caption, reach: COST_REACH, parse: parseCost };
-        const cost = await readCaptioned(read, field);
-        packs.push({ priority, cost, works: await readWorks(heading, read) });
+        const { agreed: cost } = await readCaptioned(read, field);
+        packs.push({
+          priority,
+          cost,
+          works: await readWorks(heading.bottom, read),
+        });
       }
     }
   }

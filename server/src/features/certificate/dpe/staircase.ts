@@ -40,14 +40,16 @@ function barsDown({ data, width, height }: Greys, x: number): Bar[] {
   for (let y = 1; y < height; y++) {
     // A bar's first pixels are blended with what lies above, so its shade is taken from its middle.
     const shade = shadeAt((top + y) / 2);
-    if (Math.abs(shadeAt(y) - shade) > JPEG_NOISE) {
-      bars.push({ top, height: y - top, shade });
-      top = y;
+    if (Math.abs(shadeAt(y) - shade) <= JPEG_NOISE) {
+      continue;
     }
+    if (y - top >= THINNEST_BAR_PIXELS[0]) {
+      bars.push({ top, height: y - top, shade });
+    }
+    top = y;
   }
-  const thick = bars.filter(bar => bar.height >= THINNEST_BAR_PIXELS[0]);
-  const paper = Math.max(...thick.map(bar => bar.shade));
-  return thick.filter(bar => paper - bar.shade > JPEG_NOISE);
+  const paper = Math.max(...bars.map(bar => bar.shade));
+  return bars.filter(bar => paper - bar.shade > JPEG_NOISE);
 }
 
 function lengthFrom({ data, width }: Greys, x: number, bar: Bar): number {

@@ -5,15 +5,18 @@ import {
   ALONG_THE_ROW,
   readCaptioned,
   type Captioned,
+  type Readings,
 } from '../document/readCaptioned';
 import type { Dpe } from './findDpe';
-import { FRENCH_NUMBER, numberIn } from './frenchNumber';
+import { FRENCH_NUMBER, numberIn } from '../document/numbers';
 
 /** For the whole home. */
 export interface Totals {
-  surfaceM2?: number;
+  surfaces: Readings<number>;
   kwhPerYear?: number;
   co2PerYear?: number;
+  /** From OCR, totals can confirm a figure but not stand in for it. */
+  isScanned: boolean;
 }
 
 const SQUARE_METRES = new RegExp(`surface \\D{0,40}${FRENCH_NUMBER} ?m`);
@@ -53,8 +56,9 @@ export async function readTotals({ cover, body }: Dpe): Promise<Totals> {
     findLine(lines, YEARLY_ENERGY.caption),
   );
   return {
-    surfaceM2: await readCaptioned(cover, SURFACE),
-    kwhPerYear: usage && (await readCaptioned(usage, YEARLY_ENERGY)),
-    co2PerYear: await readCaptioned(cover, YEARLY_EMISSIONS),
+    surfaces: await readCaptioned(cover, SURFACE),
+    kwhPerYear: usage && (await readCaptioned(usage, YEARLY_ENERGY)).agreed,
+    co2PerYear: (await readCaptioned(cover, YEARLY_EMISSIONS)).agreed,
+    isScanned: cover.isScanned || Boolean(usage?.isScanned),
   };
 }

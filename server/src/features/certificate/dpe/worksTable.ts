@@ -1,6 +1,6 @@
 import { foldText } from '@aplomb/core';
 import { heightOf, widthOf } from '../../../shared/documents/Box';
-import type { Line } from '../document/lines';
+import { findLine, type Line } from '../document/lines';
 import type { PrintedWork } from '../Findings';
 
 interface Sentence {
@@ -8,11 +8,14 @@ interface Sentence {
   isFirstOfRow: boolean;
 }
 
-const COLUMN_HEADER = /^\W*(lot|description|performance recommandee)\W*$/;
+const HEADER =
+  /^\W*description\W*$|performance recommandee|diagnostic de performance|^recommandations d/;
 const ACTION =
   /^\W*([il]sol|remplac|[il]nstall|chang|refai|refection|mettre en place|mise en place|pose|ajout|calorifug|raccord|equip|renforc|cre(er|ation))/;
-const ADVICE =
-  /^\W*(si|avant|veill\w+|attention|pour|il|ne|en cas|lors)\b|en meme temps que/;
+const ADVICE = /^\W*(si|avant|veill\w+|attention|pour|il|ne|en cas|lors)\b/;
+const NOTHING_TO_DO =
+  /^\W*(aucun|pas de)|sans objet|non necessaire|en meme temps que/;
+const FEWEST_WORDS = 3;
 /** It follows a warning sign, which OCR reads as a letter or two. */
 const NOTE = /^.{0,4}travaux (a realiser|pouvant)/;
 const FOR_CO_OWNERSHIP = /par la copropri/;
@@ -22,19 +25,18 @@ const PERFORMANCE = /\s(R|U[wd]|S?COP|Rendement( PC[SI])?) ?[=>≥].*$/;
 const DEEPEST_INDENT = 3;
 const ROW_GAP = 1;
 
-/** The column of descriptions is the one with the longest line. The row's name, beside it, falls mid-sentence. */
+/** The lines that start where the works do. A row's name, in the column before, would fall mid-sentence. */
 export function descriptionColumn(table: Line[]): Line[] {
-  const cells = table.filter(line => !COLUMN_HEADER.test(line.folded));
-  const actions = cells.filter(line => ACTION.test(line.folded));
-  const [longest] = (actions.length > 0 ? actions : cells).toSorted(
-    (a, b) => widthOf(b) - widthOf(a),
-  );
-  return cells.filter(
-    line =>
-      longest &&
-      /[a-z]{2}/.test(line.folded) &&
-      Math.abs(line.left - longest.left) < heightOf(longest) * DEEPEST_INDENT,
-  );
+  const [anchor = findLine(table, /^\W*description/)] = table
+    .filter(line => ACTION.test(line.folded))
+    .sort((a, b) => widthOf(b) - widthOf(a));
+  if (!anchor) {
+    return [];
+  }
+  const indent = heightOf(anchor) * DEEPEST_INDENT;
+  return table
+    .filter(line => Math.abs(line.left - anchor.left) < indent)
+    .filter(({ folded }) => /[a-z]{2}/.test(folded) && !HEADER.test(folded));
 }
 
 function startsSentence(line: Line, above: Line): boolean {
@@ -69,6 +71,14 @@ function toSentences(column: Line[]): Sentence[] {
   );
 }
 
+function isWork(folded: string, isFirstOfRow: boolean): boolean {
+  const isStatement =
+    folded.split(' ').length >= FEWEST_WORDS &&
+    !ADVICE.test(folded) &&
+    !NOTHING_TO_DO.test(folded);
+  return ACTION.test(folded) || (isFirstOfRow && isStatement);
+}
+
 /** The works in a column of descriptions, without the advice that follows each. */
 export function parseWorks(column: Line[]): PrintedWork[] {
   const works: PrintedWork[] = [];
@@ -79,7 +89,7 @@ export function parseWorks(column: Line[]): PrintedWork[] {
       if (last && FOR_CO_OWNERSHIP.test(folded)) {
         last.isForCoOwnership = true;
       }
-    } else if (ACTION.test(folded) || (isFirstOfRow && !ADVICE.test(folded))) {
+    } else if (isWork(folded, isFirstOfRow)) {
       works.push({ printed: text, isForCoOwnership: false });
     }
   }

@@ -1,4 +1,4 @@
-import { foldText, type Language } from '@aplomb/core';
+import { fixedSummary, foldText, type Language } from '@aplomb/core';
 import { z } from 'zod';
 import {
   LANGUAGE_NAMES,
@@ -6,7 +6,6 @@ import {
 } from '../../../shared/ai/OptionalModel';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import type { Facts } from '../Findings';
-import { fixedSummary } from '../wording/fixedSummary';
 
 const summarySchema = z.object({ summary: z.string().trim().min(1).max(800) });
 

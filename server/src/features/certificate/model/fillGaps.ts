@@ -1,4 +1,4 @@
-import { energyClassSchema, LIMITS } from '@aplomb/core';
+import { energyClassSchema, LIMITS, type HeatLoss } from '@aplomb/core';
 import type { Findings, PrintedPack } from '../Findings';
 import {
   isCloseTo,
@@ -44,7 +44,8 @@ function checkedClasses(
 ): Classes {
   const label = energyClassSchema.safeParse(answer.label).data;
   if (answer.kind === 'foreign') {
-    return { label };
+    // No rule of ours can check it, so the model must at least have read one figure right.
+    return (figures.kwh ?? surfaceM2) === undefined ? {} : { label };
   }
   const allowed = allowedClasses(answer, figures, surfaceM2);
   return {
@@ -87,7 +88,7 @@ function checkedPacks(
       return {
         cost: hasCost ? { min, max, currency } : undefined,
         works: works
-          .filter(work => printed.hasWording(work.printed))
+          .filter(work => printed.hasMostWords(work.printed))
           .map(work => ({
             printed: work.printed,
             title: work.title.trim().slice(0, LONGEST_TITLE) || undefined,
@@ -96,6 +97,30 @@ function checkedPacks(
       };
     })
     .filter(pack => pack.works.length > 0);
+}
+
+function checkedSurface(
+  surface: number | undefined,
+  kwh: number | undefined,
+  { kwhPerYear }: Findings,
+): number | undefined {
+  const fromTotal = perSquareMetre(kwhPerYear, surface);
+  const isDisputed =
+    kwh !== undefined && fromTotal !== undefined && !isCloseTo(kwh, fromTotal);
+  return surface && surface <= LIMITS.surfaceM2 && !isDisputed
+    ? surface
+    : undefined;
+}
+
+/** Invented shares would add up too, so most must be in the document. */
+function checkedHeatLoss(
+  { heatLoss }: ModelReading,
+  printed: Printed,
+): HeatLoss[] {
+  const shares = heatLoss.map(({ percent }) => percent);
+  return isWholeHeatLoss(heatLoss) && printed.hasMostShares(shares)
+    ? heatLoss
+    : [];
 }
 
 /** Adds what a model read to what our code did. It changes nothing that we read, and passes the same checks. */
@@ -108,26 +133,19 @@ export function fillGaps(
     return own;
   }
   const printed = new Printed(documentText);
-  const surface = own.surfaceM2 ?? printed.figure(answer.surfaceM2);
   const kwh =
     own.kwhPerM2Year ?? checkedEnergy(answer.kwhPerM2Year, own, printed);
-  const fromTotal = perSquareMetre(own.kwhPerYear, surface);
-  const isDisputed =
-    kwh !== undefined && fromTotal !== undefined && !isCloseTo(kwh, fromTotal);
-  const isSurfaceSound =
-    !!surface && surface <= LIMITS.surfaceM2 && !isDisputed;
-  const surfaceM2 = isSurfaceSound ? surface : own.surfaceM2;
+  const surfaceM2 =
+    own.surfaceM2 ?? checkedSurface(printed.figure(answer.surfaceM2), kwh, own);
   const figures = { kwh, co2: answer.co2PerM2Year ?? undefined };
   const classes = checkedClasses(answer, figures, surfaceM2);
-  const hasHeatLoss =
-    answer.kind === 'french' && isWholeHeatLoss(answer.heatLoss);
   return {
     label: own.label ?? classes.label,
     ghgClass: own.ghgClass ?? classes.ghgClass,
     kwhPerM2Year: kwh,
     surfaceM2,
     heatLoss:
-      own.heatLoss.length === 0 && hasHeatLoss ? answer.heatLoss : own.heatLoss,
+      own.heatLoss.length > 0 ? own.heatLoss : checkedHeatLoss(answer, printed),
     packs: own.packs.length > 0 ? own.packs : checkedPacks(answer, printed),
   };
 }

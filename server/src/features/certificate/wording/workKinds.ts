@@ -138,6 +138,11 @@ const WORK_KINDS: WorkKind[] = [
     fr: 'Remplacer le chauffe-eau',
   },
   {
+    pattern: /^remplacer les portes par/,
+    en: 'Replace the outside doors',
+    fr: 'Remplacer les portes',
+  },
+  {
     pattern: /etancheite des (huisseries|menuiseries)/,
     en: 'Reseal the door and window frames',
     fr: 'Refaire l’étanchéité des huisseries',
@@ -145,7 +150,8 @@ const WORK_KINDS: WorkKind[] = [
 ];
 
 /** "Remplacer la chaudière par…" is named after what is fitted, not what is taken out. */
-const WHAT_IS_REPLACED = /^\W*(remplac|chang).* par (?=une? |des |du )/;
+const WHAT_IS_REPLACED =
+  /^\W*(remplac|chang)(?!er les portes par).* par (?=une? |des |du )/;
 
 export function findWorkKind(printed: string): Translated | undefined {
   const fitted = foldText(printed).replace(WHAT_IS_REPLACED, '');

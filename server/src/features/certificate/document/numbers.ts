@@ -2,8 +2,9 @@
 export const FRENCH_NUMBER =
   '(?<![\\d.,])((?:\\d{1,3}(?:[ .]\\d{3}){1,2}|\\d{1,8})(?:[.,]\\d{1,2})?)';
 
+/** A separator before exactly three digits is taken for thousands. */
 export function toNumber(printed: string): number {
-  return Number(printed.replace(/[ .](?=\d{3})/g, '').replace(',', '.'));
+  return Number(printed.replace(/[ .,](?=\d{3}(?!\d))/g, '').replace(',', '.'));
 }
 
 /** The number that a pattern captures first. */
