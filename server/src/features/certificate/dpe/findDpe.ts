@@ -34,7 +34,7 @@ const AFTER_THE_WORKS =
   /^\W*commentaires? ?:|performance (energetique )?apres travaux|^fiche technique d/;
 const MOST_BODY_PAGES = 8;
 /** How many pages get the slow treatment when nothing points to the certificate. */
-export const OPENING_PAGES = 4;
+const OPENING_PAGES = 4;
 
 function isCover(lines: Line[]): boolean {
   const found = COVER_CAPTIONS.filter(caption => findLine(lines, caption));

@@ -59,12 +59,12 @@ export function elementAbove(
     .find(Boolean);
 }
 
-/** Gathers the readings of each figure, which all lie in one place. */
+/** Gathers the readings of each figure, which all lie in one place. The tightest marks it, since a loose one may span two. */
 function groupByPlace(figures: Line[]): Line[][] {
   const places: Line[][] = [];
-  for (const figure of figures) {
-    const place = places.find(others =>
-      others.some(other => isCentredIn(figure, other)),
+  for (const figure of figures.toSorted((a, b) => widthOf(a) - widthOf(b))) {
+    const place = places.find(
+      ([tightest]) => tightest && isCentredIn(tightest, figure),
     );
     if (place) {
       place.push(figure);

@@ -19,7 +19,7 @@ const COST_RANGE = new RegExp(
   `estime[^\\d]{0,10}${FRENCH_NUMBER}[ €|]*(?:a|et|-)[ |]*${FRENCH_NUMBER}[ |]*€`,
 );
 const COST_REACH = { left: 0.5, top: 0.8, right: 24, bottom: 0.8 };
-/** A table is read again more finely than its page was, as if the page had this many pixels. */
+/** A table is read again more finely than its page was, time allowing, as if the page had this many pixels. */
 const FINE_PAGE_PIXELS = 3_800;
 
 function parseCost(heading: Line, lines: Line[]): WorksPack['cost'] {
@@ -41,14 +41,18 @@ function tableFrom(top: number, { page, lines }: ReadPage): Box {
 async function readWorks(top: number, read: ReadPage): Promise<PrintedWork[]> {
   const region = tableFrom(top, read);
   const share = longerSideOf(region) / longerSideOf(read.page.sheet.box);
-  const table = read.isScanned
+  const finer = read.isScanned
     ? await read.page.recognise({
         region,
         sidePixels: FINE_PAGE_PIXELS * share,
         layout: 'rows',
         isBlackOnly: true,
       })
-    : read.lines.filter(line => isCentredIn(line, region));
+    : [];
+  const table =
+    finer.length > 0
+      ? finer
+      : read.lines.filter(line => isCentredIn(line, region));
   return parseWorks(descriptionColumn(table));
 }
 
