@@ -44,6 +44,12 @@ async function readHead(file: Readable): Promise<Buffer> {
   return head;
 }
 
+async function mimeTypeOf(head: Buffer): Promise<string> {
+  // Some websites send blank lines before a PDF, and every reader skips them.
+  const start = head.toString('latin1').search(/\S/);
+  return (await fileTypeFromBuffer(head.subarray(start)))?.mime ?? '';
+}
+
 async function* upTo(
   maxBytes: number,
   head: Buffer,
@@ -77,7 +83,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     throw new ApiError('invalid_request', 'The form holds no file.');
   }
   const head = await readHead(part.file).catch(refuseBrokenForm);
-  const mimeType = (await fileTypeFromBuffer(head))?.mime ?? '';
+  const mimeType = await mimeTypeOf(head);
   const maxBytes = maxBytesFor(mimeType);
   if (maxBytes === undefined) {
     throw new ApiError(

@@ -1,12 +1,11 @@
 import { LIMITS, type FileKind } from '@aplomb/core';
 import type { Sharp } from 'sharp';
 
-const LONGEST_SIDES: Record<FileKind, number> = {
-  photo: LIMITS.photoSidePixels,
+const FINENESS: Record<FileKind, { side: number; quality: number }> = {
+  photo: { side: LIMITS.photoSidePixels, quality: 85 },
   // An A3 sheet at 300 dpi. At a photo's size, a plan's small print is too coarse for OCR.
-  document: 5_000,
+  document: { side: 5_000, quality: 92 },
 };
-const JPEG_QUALITY = 85;
 
 export interface Picture {
   bytes: Uint8Array;
@@ -15,7 +14,7 @@ export interface Picture {
 
 /** Upright, opaque and no larger than its kind needs. sharp drops all metadata, the location included. */
 function fitted(image: Sharp, kind: FileKind): Sharp {
-  const side = LONGEST_SIDES[kind];
+  const { side } = FINENESS[kind];
   return image
     .clone()
     .autoOrient()
@@ -24,7 +23,7 @@ function fitted(image: Sharp, kind: FileKind): Sharp {
 }
 
 export async function toJpeg(image: Sharp, kind: FileKind): Promise<Picture> {
-  const jpeg = fitted(image, kind).jpeg({ quality: JPEG_QUALITY });
+  const jpeg = fitted(image, kind).jpeg({ quality: FINENESS[kind].quality });
   return { bytes: await jpeg.toBuffer(), mimeType: 'image/jpeg' };
 }
 

@@ -9,23 +9,36 @@ interface Props {
   total: number;
 }
 
-function standingOf(margin: number): 'under' | 'over' | 'exact' {
-  if (margin === 0) {
+const STANDING_TONES = {
+  unspent: 'muted',
+  under: 'success',
+  exact: 'success',
+  over: 'warning',
+} as const;
+
+function standingOf(
+  budget: number,
+  total: number,
+): keyof typeof STANDING_TONES {
+  if (total === 0) {
+    return 'unspent';
+  }
+  if (total === budget) {
     return 'exact';
   }
-  return margin > 0 ? 'under' : 'over';
+  return total < budget ? 'under' : 'over';
 }
 
 export function BudgetNotice({ budget, total }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
-  const margin = sumAmounts([budget, -total]);
+  const standing = standingOf(budget, total);
   return (
     <Notice
       icon={Wallet}
-      tone={margin < 0 ? 'warning' : 'success'}
-      message={t(`projects.budget.${standingOf(margin)}`, {
-        gap: format.money(Math.abs(margin)),
+      tone={STANDING_TONES[standing]}
+      message={t(`projects.budget.${standing}`, {
+        gap: format.money(Math.abs(sumAmounts([budget, -total]))),
         budget: format.money(budget),
       })}
     />

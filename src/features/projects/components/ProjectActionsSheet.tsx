@@ -13,7 +13,6 @@ import {
 import { useProjectActions } from '../hooks/useProjectActions';
 import { ProjectFormFields } from './ProjectFormFields';
 
-/** The form takes the menu's place in the same sheet: iOS cannot present one while another closes. */
 export function ProjectActionsSheet({
   onClose,
 }: {

@@ -33,6 +33,7 @@ const en = {
     remove: 'Remove the photo',
   },
   budget: {
+    unspent: 'Your budget is {{budget}}',
     under: '{{gap}} under your {{budget}} budget',
     over: '{{gap}} over your {{budget}} budget',
     exact: 'Exactly on your {{budget}} budget',
@@ -96,6 +97,7 @@ const fr: typeof en = {
     remove: 'Retirer la photo',
   },
   budget: {
+    unspent: 'Votre budget est de {{budget}}',
     under: '{{gap}} de marge sur votre budget de {{budget}}',
     over: '{{gap}} au-dessus de votre budget de {{budget}}',
     exact: 'Tout juste dans votre budget de {{budget}}',

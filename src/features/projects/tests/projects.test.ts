@@ -113,6 +113,7 @@ describe('the budget', () => {
 
   it('is no longer shown once cleared', async () => {
     await openProject(aProject({ budget: 500 }));
+    await screen.findByText('Your budget is €500.00');
 
     await runAction('Edit project');
     await fill('Budget', '');
@@ -120,7 +121,7 @@ describe('the budget', () => {
 
     await screen.findByRole('button', { name: 'Project actions' });
     await waitFor(() =>
-      expect(screen.queryAllByText(/ budget$/).length).toBe(0),
+      expect(screen.queryAllByText(/^Your budget/).length).toBe(0),
     );
   });
 });

@@ -1,5 +1,4 @@
 import { LIMITS } from '@aplomb/core';
-import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -17,15 +16,6 @@ const COMPRESSED_PHOTO: OptionsCommon = {
   quality: 0.8,
   assetRepresentationMode: 'compatible',
 };
-
-const GALLERY_CLOSING_MS = 600;
-
-/** On iOS the library answers while the gallery is still sliding away. A sheet closed at that moment would stay on screen. */
-async function untilGalleryHasClosed(): Promise<void> {
-  if (Platform.OS === 'ios') {
-    await new Promise<void>(resolve => setTimeout(resolve, GALLERY_CLOSING_MS));
-  }
-}
 
 function toPhoto(
   { assets, errorCode, errorMessage }: ImagePickerResponse,
@@ -57,9 +47,6 @@ function toPhoto(
 export const nativePhotos: PhotoSource = {
   fromCamera: async () =>
     toPhoto(await launchCamera(COMPRESSED_PHOTO), 'camera_refused'),
-  async fromGallery() {
-    const response = await launchImageLibrary(COMPRESSED_PHOTO);
-    await untilGalleryHasClosed();
-    return toPhoto(response, 'photos_refused');
-  },
+  fromGallery: async () =>
+    toPhoto(await launchImageLibrary(COMPRESSED_PHOTO), 'photos_refused'),
 };

@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Camera or gallery. It stays open under the system's picker, which iOS cannot present from a closing sheet. */
+/** Camera or gallery. It stays open under the system's picker, to explain a refusal. */
 export function PhotoSheet({
   title,
   onPicked,

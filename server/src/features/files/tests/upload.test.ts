@@ -63,6 +63,12 @@ describe('POST /files', () => {
     expect((await user.download(body.key)).type).toBe('application/pdf');
   });
 
+  it('takes a PDF that starts with a blank line', async () => {
+    const pdf = aFile('\r\n%PDF-1.7', 100);
+
+    expect((await user.upload(projectId, pdf)).status).toBe(200);
+  });
+
   it('refuses a web page that calls itself a PDF', async () => {
     const body = new FormData();
     const page = new Blob(['<html></html>'], { type: 'application/pdf' });

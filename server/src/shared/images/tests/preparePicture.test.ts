@@ -18,6 +18,11 @@ function halves() {
   return plain(32, 32).extend({ right: 32, background: 'blue' });
 }
 
+/** Encoded by libheif, because sharp cannot write HEIC. */
+function halvesInHeic() {
+  return readFile(new URL('./halves.heic', import.meta.url));
+}
+
 async function prepare(source: Sharp | Buffer, kind: FileKind = 'photo') {
   const bytes = Buffer.isBuffer(source) ? source : await source.toBuffer();
   const mimeType = (await fileTypeFromBuffer(bytes))?.mime ?? '';
@@ -47,10 +52,7 @@ describe('a photo', () => {
   );
 
   it('in HEIC becomes a JPEG of the same picture', async () => {
-    // `halves()`, encoded by libheif, because sharp cannot write HEIC.
-    const heic = await readFile(new URL('./halves.heic', import.meta.url));
-
-    const photo = await prepare(heic);
+    const photo = await prepare(await halvesInHeic());
 
     expect((await photo.metadata()).format).toBe('jpeg');
     expect(await colourAt(photo, 56, 8)).toEqual([0, 0, 1]);
@@ -130,10 +132,11 @@ it('refuses more than 50 megapixels', async () => {
   });
 });
 
-it('refuses a picture whose end is missing', async () => {
-  const whole = await plain(800, 800).jpeg().toBuffer();
+it.each([
+  ['JPEG', () => plain(800, 800).jpeg().toBuffer()],
+  ['HEIC', halvesInHeic],
+])('refuses a %s whose end is missing', async (_, whole) => {
+  const cut = (await whole()).subarray(0, -20);
 
-  await expect(prepare(whole.subarray(0, -500))).rejects.toMatchObject({
-    code: 'damaged_file',
-  });
+  await expect(prepare(cut)).rejects.toMatchObject({ code: 'damaged_file' });
 });
