@@ -17,6 +17,7 @@ function launch(disk: MemoryStorage, remote: SyncRemote, now: () => number) {
   const clock = new ServerClock(storage, now);
   return {
     store,
+    clock,
     records: new LocalRecords(store, clock),
     bin: new LocalProjectBin(store, clock, console.error),
     engine: new SyncEngine(store, remote, clock, storage),

@@ -1,6 +1,6 @@
 import { chunk, LIMITS } from '@aplomb/core';
-import { aLine } from '../../../../../test/support/builders';
-import type { Caller } from '../../../../../test/support/Caller';
+import { aLine } from '../support/builders';
+import type { Caller } from '../support/Caller';
 
 /** Pushes this many new lines, in as many calls as that takes. */
 export async function fillProject(

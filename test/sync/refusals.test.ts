@@ -1,6 +1,6 @@
 import { LIMITS } from '@aplomb/core';
 import { describe, expect, it } from 'vitest';
-import { fillProject } from '../../server/src/features/records/tests/fillProject';
+import { fillProject } from './fillProject';
 import { AppError } from '../../src/shared/application/AppError';
 import { aLine, aProject } from '../support/builders';
 import { setUpServer } from '../support/server/setUpServer';

@@ -1,27 +1,27 @@
 import { nextStamp, type LineItem, type Project } from '@aplomb/core';
-import { ACCOUNT_SCOPE } from '../../../src/shared/application/ports/RecordRepository';
 import { aLine, aProject } from '../../support/builders';
+import { YEAR } from '../scene';
 import type { SyncPhone } from '../SyncPhone';
 import { historyOf, type Edit } from './lostEdits';
 import { choose } from './schedule';
 
 /** Works on one phone, and notes each edit. Every edit adds its number to the record's text. */
 export class User {
-  private isClockSteady = true;
+  private readonly ownEdits: Edit[] = [];
   private readonly binned = new Map<string, Edit>();
 
   constructor(
     readonly phone: SyncPhone,
     private readonly clockErrorMs: number,
     private readonly edits: Edit[],
-  ) {
-    phone.clockErrorMs = clockErrorMs;
-  }
+  ) {}
 
-  /** Puts the clock right if it is wrong, and wrong again if it is right. */
+  /** Puts the clock wrong if it is right, and right if it is wrong. */
   switchClock() {
     this.phone.clockErrorMs = this.clockErrorMs - this.phone.clockErrorMs;
-    this.isClockSteady = this.clockErrorMs === 0;
+    for (const edit of this.ownEdits) {
+      edit.doubtMs = Infinity;
+    }
   }
 
   addProject() {
@@ -102,19 +102,21 @@ export class User {
   }
 
   private async noteEdit(record: Project | LineItem) {
-    this.edits.push(this.madeNow(await this.phone.find(record)));
+    this.edits.push(await this.madeNow(await this.phone.find(record)));
   }
 
   private async deletionOf(record: Project | LineItem) {
-    const now = await this.phone.app.records.edit(
-      ACCOUNT_SCOPE,
-      editor => editor.now,
-    );
-    const stamp = nextStamp(now, record.updatedAt);
+    const { serverTime } = await this.phone.app.clock.now();
+    const stamp = nextStamp(serverTime, record.updatedAt);
     return this.madeNow({ ...record, updatedAt: stamp, deletedAt: stamp });
   }
 
-  private madeNow(record: Project | LineItem): Edit {
-    return { record, madeAt: Date.now(), isClockSteady: this.isClockSteady };
+  private async madeNow(record: Project | LineItem) {
+    const error = (await this.phone.app.clock.now()).serverTime - Date.now();
+    // A stamp so far ahead is always refused, and the edit must then get its true date.
+    const doubtMs = error > YEAR / 2 ? 0 : Math.abs(error);
+    const edit = { record, madeAt: Date.now(), doubtMs };
+    this.ownEdits.push(edit);
+    return edit;
   }
 }

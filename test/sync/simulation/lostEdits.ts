@@ -12,12 +12,12 @@ export interface Edit {
   record: Project | LineItem;
   /** The true time. */
   madeAt: number;
-  /** False once the user has changed the phone's clock, which no server can see at once. */
-  isClockSteady: boolean;
+  /** How far from the true time its phone can be excused for dating it. */
+  doubtMs: number;
 }
 
 /** A phone learns the server's time to within the time that a call takes. */
-const CLOCK_DOUBT_MS = 20_000;
+const CALL_MS = 20_000;
 
 /** The edits that led to a version, such as `/3/8/deleted`. */
 export function historyOf(record: Project | LineItem) {
@@ -45,11 +45,8 @@ function hadLaterStamp({ record, madeAt }: Edit, final: SyncedRecord) {
 }
 
 function wasMadeLater(edit: Edit, rival: Edit) {
-  return (
-    edit.isClockSteady &&
-    rival.isClockSteady &&
-    edit.madeAt > rival.madeAt + CLOCK_TOLERANCE_MS + CLOCK_DOUBT_MS
-  );
+  const margin = CLOCK_TOLERANCE_MS + CALL_MS + edit.doubtMs + rival.doubtMs;
+  return edit.madeAt > rival.madeAt + margin;
 }
 
 /** The edits that are missing from the end state although nothing later replaced or deleted them. */

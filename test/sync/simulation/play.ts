@@ -70,6 +70,7 @@ export async function play({ clockErrors, steps }: Schedule, account: Account) {
   await users[0].addLine(0);
   await syncInTurn(phones[0], phones[1]);
 
+  users.forEach(user => user.switchClock());
   network.isReliable = false;
   for (const { action, phone, choice } of steps) {
     await actionsOf(users[phone], network, account)[action](choice);

@@ -7,7 +7,6 @@ import { existingOwner } from './existingOwner';
 // The statements of a push. They are prepared, since building and planning one costs more than running it.
 
 const OWNER_ID = sql.placeholder('ownerId');
-const IDS = sql`${sql.placeholder('ids')}::uuid[]`;
 
 export interface Standing {
   /** The owner's counter at the moment when the records were read. */
@@ -27,22 +26,24 @@ export interface Statements {
 }
 
 function prepareLoad(db: Queryable): Statements['load'] {
+  // One look-up for each id. Given `id = any(…)`, a prepared plan may read all of the owner's rows.
+  const bodies = sql<(SyncedRecord | null)[]>`to_jsonb(array(
+    select (select body from records where owner_id = users.id and records.id = wanted::uuid)
+    from json_array_elements_text(${sql.placeholder('ids')}) as wanted))`;
   const statement = db
-    .select({ counter: users.syncCounter, body: records.body })
+    .select({ counter: users.syncCounter, bodies })
     .from(users)
-    .leftJoin(
-      records,
-      and(eq(records.ownerId, users.id), sql`${records.id} = any(${IDS})`),
-    )
     .where(eq(users.id, OWNER_ID))
     .prepare('load_records');
 
   return async (ownerId, ids) => {
-    const rows = await statement.execute({ ownerId, ids });
-    const bodies = rows.flatMap(row => row.body ?? []);
+    const row = existingOwner(
+      await statement.execute({ ownerId, ids: JSON.stringify(ids) }),
+    );
+    const found = row.bodies.filter(body => body !== null);
     return {
-      counter: existingOwner(rows).counter,
-      byId: new Map(bodies.map(body => [body.id, body])),
+      counter: row.counter,
+      byId: new Map(found.map(body => [body.id, body])),
     };
   };
 }
@@ -92,7 +93,6 @@ export function prepareSave(db: Queryable): Statements['save'] {
         body: sql`excluded.body`,
       },
     })
-    .returning({ version: records.version })
     .prepare('save_records');
 
   return async (ownerId, counter, bodies) => {
@@ -107,13 +107,13 @@ export function prepareSave(db: Queryable): Statements['save'] {
       is_deleted: body.deletedAt !== undefined,
       body,
     }));
-    const saved = await statement.execute({
+    const { rowCount } = await statement.execute({
       ownerId,
       counter,
       lastVersion: counter + rows.length,
       rows: JSON.stringify(rows),
     });
-    return saved.length > 0;
+    return rowCount === rows.length;
   };
 }
 

@@ -2,7 +2,7 @@ import { LIMITS, nextStamp } from '@aplomb/core';
 import { describe, expect, it } from 'vitest';
 import { aLine, aProject } from '../../../../../test/support/builders';
 import { setUpServer } from '../../../../../test/support/server/setUpServer';
-import { fillProject } from './fillProject';
+import { fillProject } from '../../../../../test/sync/fillProject';
 
 const server = setUpServer();
 

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { aLine } from '../../../../../test/support/builders';
 import type { Caller } from '../../../../../test/support/Caller';
 import { setUpServer } from '../../../../../test/support/server/setUpServer';
-import { fillProject } from './fillProject';
+import { fillProject } from '../../../../../test/sync/fillProject';
 
 const server = setUpServer();
 let owner: Caller;
