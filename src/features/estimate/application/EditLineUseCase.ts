@@ -1,4 +1,9 @@
-import type { Language, LineDraft, LineItem } from '@aplomb/core';
+import {
+  qualityChange,
+  type Language,
+  type LineDraft,
+  type LineItem,
+} from '@aplomb/core';
 import type { RecordRepository } from '../../../shared/application/ports/RecordRepository';
 import { packageIdAt, type Destination } from './addLines';
 
@@ -30,6 +35,15 @@ export class EditLineUseCase {
         // Another device may have deleted the line while the form was open. This edit is the later one.
         editor.restore(line.id);
         editor.change('lineItem', line.id, allChanges);
+      }
+      const edited = editor.find('lineItem', line.id);
+      if (edited && 'brand' in changes) {
+        // It may also have changed the quality, which the brand must follow.
+        editor.change(
+          'lineItem',
+          line.id,
+          qualityChange(edited, edited.quality),
+        );
       }
     });
   }

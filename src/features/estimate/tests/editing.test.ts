@@ -144,6 +144,25 @@ it('keeps what another phone changed while the form was open', async () => {
   expect(await rowOf('Zellige')).toHaveTextContent(/€700\.00/);
 });
 
+it('keeps a typed brand to its level when another phone changed the quality', async () => {
+  const brands = { standard: 'Marazzi', premium: 'Porcelanosa' };
+  const line = { ...tiles, brand: 'Marazzi', brands };
+  const { pullFromAnotherPhone } = await openEstimateWith([line]);
+  await tap('Tiles');
+  await fill('Label', 'Zellige');
+  await fill('Brand', 'Novoceram');
+  await pullFromAnotherPhone({
+    ...line,
+    quality: 'premium',
+    brand: 'Porcelanosa',
+  });
+  await screen.findByLabelText('Subtotal, €300.00', { hidden: true });
+
+  await tap('Save');
+
+  expect(await rowOf('Zellige')).toHaveTextContent(/Porcelanosa/);
+});
+
 it('shows the error and keeps the form when the disk is full', async () => {
   const { storage } = await openEstimateWith([tiles]);
   await tap('Tiles');

@@ -25,18 +25,20 @@ export function ServiceRow({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`flex-row gap-3 border-x border-b border-border bg-card px-4 py-3 active:opacity-70 ${ends}`}
+      className={`border-x border-b border-border bg-card px-4 py-3 active:opacity-70 ${ends}`}
     >
-      <View className="flex-1">
-        <Text weight="medium">{service.label[format.language]}</Text>
-        <Text size="sm" tone={myPrice ? 'accent' : 'muted'}>
-          {myPrice ? t('prices.mine.title') : range}
+      <View className="flex-row gap-3">
+        <Text weight="medium" className="flex-1">
+          {service.label[format.language]}
         </Text>
-      </View>
-      <View className="items-end">
         <Amount tone={myPrice ? 'accent' : 'default'}>
           {format.unitPrice((myPrice ?? service).unitPriceMid, unit)}
         </Amount>
+      </View>
+      <View className="flex-row gap-3">
+        <Text size="sm" tone={myPrice ? 'accent' : 'muted'} className="flex-1">
+          {myPrice ? t('prices.mine.title') : range}
+        </Text>
         <Text size="sm" tone="muted">
           {unit === 'lump' ? format.unit(unit) : `/ ${format.unit(unit)}`}
         </Text>

@@ -14,7 +14,7 @@ import { usePricing } from '../../../prices';
 import { LineSheet } from '../LineSheet';
 import { BookPicker } from './BookPicker';
 
-/** The three ways to add work. One sheet serves every step, since iOS cannot open one while another closes. */
+/** The three ways to add work. */
 export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -27,6 +27,9 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
     navigation.navigate('AddRoom', { projectId: project.id });
   }
 
+  if (step === 'blank') {
+    return <LineSheet onClose={onClose} />;
+  }
   if (step === 'book') {
     return (
       <Sheet title={t('estimate.book.title')} onClose={onClose}>
@@ -58,7 +61,6 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactElement {
         detail={t('estimate.blank.detail')}
         onPress={() => setStep('blank')}
       />
-      {step === 'blank' && <LineSheet onClose={onClose} />}
     </Sheet>
   );
 }

@@ -45,6 +45,7 @@ export function RoomFields({ form }: { form: RoomForm }): ReactElement {
     );
   }
 
+  const heightField = sizeField('heightM', TYPICAL_HEIGHT_M);
   return (
     <>
       <ScrollView
@@ -80,12 +81,20 @@ export function RoomFields({ form }: { form: RoomForm }): ReactElement {
         selected={form.sizeMode}
         onSelect={form.setSizeMode}
       />
-      <FieldRow>
-        {form.sizeMode === 'area'
-          ? sizeField('areaM2', assumedArea)
-          : [sizeField('lengthM'), sizeField('widthM')]}
-        {sizeField('heightM', TYPICAL_HEIGHT_M)}
-      </FieldRow>
+      {form.sizeMode === 'area' ? (
+        <FieldRow>
+          {sizeField('areaM2', assumedArea)}
+          {heightField}
+        </FieldRow>
+      ) : (
+        <>
+          <FieldRow>
+            {sizeField('lengthM')}
+            {sizeField('widthM')}
+          </FieldRow>
+          {heightField}
+        </>
+      )}
       <Text size="xs" tone="muted">
         {t('estimate.room.assumed')}
       </Text>
