@@ -1,4 +1,1 @@
-import type { Api } from '../../shared/http/Api';
-import type { ServerContext } from '../../shared/ServerContext';
-
-export function addExportRoutes(_api: Api, _context: ServerContext): void {}
+export { addExportRoutes } from './routes';

@@ -1,0 +1,53 @@
+import { ILLUSTRATIVE, type Language } from '@aplomb/core';
+import type { Content } from 'pdfmake';
+import { COLOURS } from '../colours';
+import type { PrintedRendering } from '../ExportSource';
+import type { EstimateReport } from '../report/Report';
+import { onOneLine } from '../text';
+import { headed } from './blocks';
+import { CONTENT_WIDTH, SMALL } from './styles';
+
+/** Two fit on a page. */
+const TALLEST_PICTURE = 300;
+
+/** Lies over the picture's lower left corner, so that no crop of the page shows one without the other. */
+function illustrativeLabel(language: Language): Content {
+  const padding = '\u00a0'.repeat(3);
+  return {
+    text: padding + ILLUSTRATIVE[language] + padding,
+    relativePosition: { x: 8, y: -20 },
+    noWrap: true,
+    preserveLeadingSpaces: true,
+    preserveTrailingSpaces: true,
+    lineHeight: 1,
+    bold: true,
+    color: COLOURS.white,
+    background: COLOURS.text,
+  };
+}
+
+function figure(
+  { dataUrl, prompt }: PrintedRendering,
+  language: Language,
+): Content {
+  return {
+    unbreakable: true,
+    marginTop: 8,
+    stack: [
+      { image: dataUrl, fit: [CONTENT_WIDTH, TALLEST_PICTURE] },
+      illustrativeLabel(language),
+      { ...SMALL, text: onOneLine(prompt), marginTop: 5 },
+    ],
+  };
+}
+
+export function renderingPages({
+  renderings,
+  words,
+  format,
+}: EstimateReport): Content {
+  const [first, ...others] = renderings.map(rendering =>
+    figure(rendering, format.language),
+  );
+  return first ? [headed(words.estimate.renderings, first), ...others] : [];
+}

@@ -1,0 +1,13 @@
+import type { Row } from 'write-excel-file/node';
+import type { Chapter } from '../report/Report';
+
+export interface Worksheet {
+  rows: Row[];
+  /** In characters. */
+  widths: number[];
+  frozenRows: number;
+}
+
+export interface SheetChapter extends Chapter {
+  sheetName: string;
+}
