@@ -1,4 +1,5 @@
-export const exportStrings = { en: { title: '' }, fr: { title: '' } };
-export function ExportButtons(): null {
-  return null;
-}
+export { ShareExportUseCase } from './application/ShareExportUseCase';
+export { BidSheetExport } from './components/BidSheetExport';
+export { ExportButtons } from './components/ExportButtons';
+export { ExportApi } from './infrastructure/ExportApi';
+export { exportStrings } from './locales/strings';
