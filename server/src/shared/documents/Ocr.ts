@@ -29,6 +29,22 @@ const LANGUAGE_FOLDER = join(
   '4.0.0_best_int',
 );
 
+/** Out of 100. Nearly every misread digit scores less, and most right ones more. */
+const SURE_DIGIT_CONFIDENCE = 98.5;
+
+/** The 2 of `m2` is no digit of a figure. */
+function isDoubtfulDigit(
+  { text, confidence }: Tesseract.Symbol,
+  index: number,
+  word: Tesseract.Symbol[],
+): boolean {
+  return (
+    /\d/.test(text) &&
+    confidence < SURE_DIGIT_CONFIDENCE &&
+    !/[mt]/i.test(word[index - 1]?.text ?? '')
+  );
+}
+
 /** Tesseract's row runs across columns, so it is cut at each wide gap. The parts take the row's height, as in a text layer. */
 function phrasesOf({
   words,
@@ -37,16 +53,25 @@ function phrasesOf({
 }: Tesseract.Line): TextLine[] {
   const slope = (baseline.y1 - baseline.y0) / (baseline.x1 - baseline.x0 || 1);
   const phrases: TextLine[] = [];
-  for (const { text, bbox } of words) {
+  for (const { text, bbox, symbols } of words) {
+    const hasDoubtfulDigit = symbols.some(isDoubtfulDigit);
     const phrase = phrases.at(-1);
     if (phrase && bbox.x0 - phrase.right < rowHeight * 0.8) {
       phrase.text += ` ${text}`;
       phrase.right = bbox.x1;
+      phrase.hasDoubtfulDigit ||= hasDoubtfulDigit;
     } else {
       const bottom =
         baseline.y0 + slope * (bbox.x0 - baseline.x0) + Math.abs(descenders);
       const top = bottom - rowHeight;
-      phrases.push({ text, left: bbox.x0, top, right: bbox.x1, bottom });
+      phrases.push({
+        text,
+        left: bbox.x0,
+        top,
+        right: bbox.x1,
+        bottom,
+        hasDoubtfulDigit,
+      });
     }
   }
   return phrases;
@@ -83,7 +108,7 @@ export class Ocr {
       region.left + ((x - margin) * scale) / (request.stretch ?? 1);
     const toY = (y: number): number => region.top + (y - margin) * scale;
     return joinIntoLines(phrases).map(line => ({
-      text: line.text,
+      ...line,
       left: toX(line.left),
       top: toY(line.top),
       right: toX(line.right),

@@ -3,6 +3,8 @@ import { boxAround, heightOf, isOnSameRow, type Box } from './Box';
 /** Words that follow each other on one row. Two columns, or two cells of a table, are two lines. */
 export interface TextLine extends Box {
   text: string;
+  /** Set by OCR when it hesitated over a digit. */
+  hasDoubtfulDigit?: boolean;
 }
 
 interface OpenLine {
@@ -54,6 +56,7 @@ export function joinIntoLines(runs: TextLine[]): TextLine[] {
     if (host) {
       const text = host.line.text + continuation(host.last, run);
       Object.assign(host.line, boxAround(host.line, run), { text });
+      host.line.hasDoubtfulDigit ||= run.hasDoubtfulDigit;
       host.last = run;
     } else {
       const line = { ...run };
