@@ -7,6 +7,8 @@ import { choose } from './schedule';
 
 /** Works on one phone, and notes each edit. Every edit adds its number to the record's text. */
 export class User {
+  private switchCount = 0;
+  private switchCountAtLastSync?: number;
   private readonly ownEdits: Edit[] = [];
   private readonly binned = new Map<string, Edit>();
 
@@ -19,9 +21,16 @@ export class User {
   /** Puts the clock wrong if it is right, and right if it is wrong. */
   switchClock() {
     this.phone.clockErrorMs = this.clockErrorMs - this.phone.clockErrorMs;
+    this.switchCount += 1;
     for (const edit of this.ownEdits) {
       edit.doubtMs = Infinity;
     }
+  }
+
+  async sync() {
+    const { switchCount } = this;
+    await this.phone.sync();
+    this.switchCountAtLastSync = switchCount;
   }
 
   addProject() {
@@ -113,8 +122,9 @@ export class User {
 
   private async madeNow(record: Project | LineItem) {
     const error = (await this.phone.app.clock.now()).serverTime - Date.now();
+    const isErrorKnown = this.switchCountAtLastSync === this.switchCount;
     // A stamp so far ahead is always refused, and the edit must then get its true date.
-    const doubtMs = error > YEAR / 2 ? 0 : Math.abs(error);
+    const doubtMs = error > YEAR / 2 || isErrorKnown ? 0 : Math.abs(error);
     const edit = { record, madeAt: Date.now(), doubtMs };
     this.ownEdits.push(edit);
     return edit;

@@ -11,14 +11,31 @@ import { User } from './User';
 
 const START = Date.parse('2026-06-01T08:00:00Z');
 
-/** A dropped call or a restart ends a sync. Anything else is a fault, and fails the run. */
+const INTERRUPTIONS = [
+  'unreachable',
+  'unauthorized',
+  'storage_failed',
+] as const;
+
+/** A dropped call, a restart or a crash ends a sync. Anything else is a fault, and fails the run. */
 function ignoreInterruption(error: unknown) {
-  if (
-    !hasErrorCode(error, 'unreachable') &&
-    !hasErrorCode(error, 'unauthorized')
-  ) {
+  if (!INTERRUPTIONS.some(code => hasErrorCode(error, code))) {
     throw error;
   }
+}
+
+/** The phone makes one more write while it handles a reply, and dies before any other. */
+async function crashDuring(phone: SyncPhone, answer: () => Promise<void>) {
+  const { disk } = phone;
+  const write = disk.setMany.bind(disk);
+  disk.setMany = async values => {
+    await write(values);
+    disk.isFull = true;
+  };
+  await answer();
+  await letPhonesReact();
+  await phone.restart();
+  Object.assign(disk, { setMany: write, isFull: false });
 }
 
 function actionsOf(
@@ -40,7 +57,7 @@ function actionsOf(
     editLine: choice => user.editLine(choice),
     deleteLine: choice => user.deleteLine(choice),
     sync: () => {
-      user.phone.sync().catch(ignoreInterruption);
+      user.sync().catch(ignoreInterruption);
     },
     answerCall: choice => network.answerCall(choice),
     deliverRequest: choice => network.deliverRequest(choice),
@@ -48,6 +65,7 @@ function actionsOf(
     timeOut: choice => network.timeOut(choice),
     repeatRequest: choice => network.repeatRequest(choice),
     restart: () => user.phone.restart(),
+    crash: choice => crashDuring(user.phone, () => network.answerCall(choice)),
     switchClock: () => user.switchClock(),
     purge: () => account.purgeDeletedProjects(),
     waitMinutes: () => wait(2 * MINUTE),

@@ -56,9 +56,9 @@ const fr: typeof en = {
     title_one: 'Modification refusée',
     title_other: 'Modifications refusées',
     message_one:
-      'Elle n’existe que sur ce téléphone. Corrigez-la dans son projet, réessayez ou abandonnez-la.',
+      'Elle n’existe que sur ce téléphone. Vous pouvez la corriger dans son projet, réessayer ou l’abandonner.',
     message_other:
-      'Elles n’existent que sur ce téléphone. Corrigez-les dans leur projet, réessayez ou abandonnez-les.',
+      'Elles n’existent que sur ce téléphone. Vous pouvez les corriger dans leur projet, réessayer ou les abandonner.',
   },
   confirm: {
     title_one: 'Abandonner cette modification ?',

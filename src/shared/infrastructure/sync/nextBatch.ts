@@ -7,7 +7,7 @@ import { isOnlyOnThisPhone, isWaitingToBeSent } from '../records/Entry';
 import type { EntryStore } from '../records/EntryStore';
 
 /** Keeps a call small enough for a slow line, and for a proxy's default limit. */
-const BATCH_CHARACTERS = 700_000;
+const BATCH_CHARACTERS = 300_000;
 
 const DEPTHS: Partial<Record<RecordType, number>> = { zone: 1, workPackage: 2 };
 
