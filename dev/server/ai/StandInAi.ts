@@ -2,6 +2,7 @@ import type { AiClient, AiTask } from '../../../server/src/shared/ai/AiClient';
 import { ApiError } from '../../../server/src/shared/http/ApiError';
 import { answerCertificate, answerCertificateSummary } from './certificate';
 import { answerChat } from './chat';
+import { paintRoom } from './paintRoom';
 
 const ANSWERS: Partial<Record<AiTask['name'], (task: AiTask) => unknown>> = {
   chat: answerChat,
@@ -22,7 +23,5 @@ export class StandInAi implements AiClient {
     return answer(task);
   }
 
-  async editImage(): Promise<Uint8Array> {
-    throw new ApiError('ai_unavailable', 'The stand-in edits no pictures.');
-  }
+  editImage = paintRoom;
 }

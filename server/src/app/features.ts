@@ -11,6 +11,7 @@ import { addRecordRoutes } from '../features/records';
 import { addRenderRoutes, renderTasks } from '../features/render';
 import { addSupportRoutes, supportTasks } from '../features/support';
 import type { Api } from '../shared/http/Api';
+import { freeAbandonedJobs } from '../shared/jobs/freeAbandonedJobs';
 import type { ServerContext } from '../shared/ServerContext';
 
 export function addFeatureRoutes(api: Api, context: ServerContext): void {
@@ -27,7 +28,10 @@ export function addFeatureRoutes(api: Api, context: ServerContext): void {
 }
 
 /** The tasks that run by the clock, once across all server processes. */
-export const CRONTAB = ['0 * * * * removeExpiredRows'].join('\n');
+export const CRONTAB = [
+  '0 * * * * removeExpiredRows',
+  '* * * * * freeAbandonedJobs',
+].join('\n');
 
 export function featureTasks(context: ServerContext): TaskList {
   return {
@@ -35,5 +39,6 @@ export function featureTasks(context: ServerContext): TaskList {
     ...purgeTasks(context),
     ...renderTasks(context),
     ...supportTasks(context),
+    freeAbandonedJobs: () => freeAbandonedJobs(context.db),
   };
 }

@@ -13,7 +13,7 @@ export function createQueryClient(reportError: ReportError): QueryClient {
         retry: false,
         structuralSharing: false,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 1_000 },
     },
     mutationCache: new MutationCache({
       onError: (error, _variables, _context, mutation) => {

@@ -77,6 +77,7 @@ export function createI18n(): i18n {
       defaultVariables: {
         maxLines: LIMITS.linesPerProject,
         maxPages: LIMITS.pdfPages,
+        maxRenders: LIMITS.waitingRenders,
       },
     },
   });

@@ -27,7 +27,12 @@ export function SignedInStack(): ReactElement {
         <Stack.Screen name="Estimate" component={EstimateScreen} />
         <Stack.Screen name="AddRoom" component={AddRoomScreen} />
         <Stack.Screen name="Certificate" component={CertificateScreen} />
-        <Stack.Screen name="Visualize" component={VisualizeScreen} />
+        {/* Going back takes a swipe from the edge here, since one across the picture moves the slider. */}
+        <Stack.Screen
+          name="Visualize"
+          component={VisualizeScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen
           name="PackageDescription"

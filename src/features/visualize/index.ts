@@ -1,10 +1,9 @@
-export const visualizeStrings = { en: { title: '' }, fr: { title: '' } };
-export function VisualizeScreen(): null {
-  return null;
-}
-export function VisualizeRow(): null {
-  return null;
-}
-export function SavedRenderings(): null {
-  return null;
-}
+export { AddVersionUseCase } from './application/AddVersionUseCase';
+export { DeleteVersionUseCase } from './application/DeleteVersionUseCase';
+export { MakeCoverUseCase } from './application/MakeCoverUseCase';
+export { SendVersionUseCase } from './application/SendVersionUseCase';
+export { SavedRenderings } from './components/SavedRenderings';
+export { VisualizeRow } from './components/VisualizeRow';
+export { RenderApi } from './infrastructure/RenderApi';
+export { visualizeStrings } from './locales/strings';
+export { VisualizeScreen } from './screens/VisualizeScreen';

@@ -13,6 +13,7 @@ export const cacheKeys = {
   file: (key: string) => ['file', key],
   thumbnail: (key: string) => ['file', key, 'thumbnail'],
   certificateReading: (projectId: string) => ['certificateReading', projectId],
+  renderPolling: ['renderPolling'],
   renderRequest: (projectId: string) => ['renderRequest', projectId],
   planReading: (projectId: string) => ['planReading', projectId],
   assistantReply: (projectId: string) => ['assistantReply', projectId],

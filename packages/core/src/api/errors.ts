@@ -24,6 +24,7 @@ export const ERROR_STATUSES = {
   not_a_certificate: 422,
   unreadable_document: 422,
   rate_limited: 429,
+  too_many_renders: 429,
   internal_error: 500,
   ai_failed: 502,
   ai_unavailable: 503,

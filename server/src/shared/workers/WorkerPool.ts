@@ -1,9 +1,13 @@
 import { availableParallelism } from 'node:os';
+import { BYTES_PER_MB } from '@aplomb/core';
 import { Piscina } from 'piscina';
 import { ApiError } from '../http/ApiError';
 import type { TaskOutcome, TaskRequest } from './runTask';
 
 const HEAP_LIMIT_MB = 768;
+/** The heap limit leaves out buffers, which a small PDF can fill by the gigabyte. Only the process's size shows them. */
+const GROWTH_LIMIT_BYTES = 2_048 * BYTES_PER_MB;
+const MEMORY_CHECK_MS = 100;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Runs CPU-bound work off the main thread, with a time and a memory limit. */
@@ -23,13 +27,7 @@ export class WorkerPool {
     signal: AbortSignal,
   ): Promise<Output> {
     const request: TaskRequest = { moduleUrl: module.href, input };
-    const outcome: TaskOutcome<Output> = await this.threads
-      .run(request, { signal })
-      .catch((error: unknown) => {
-        throw signal.aborted
-          ? new ApiError('timeout', 'This took more than 60 seconds.')
-          : error;
-      });
+    const outcome = await this.runWithinLimits<Output>(request, signal);
     if ('refusal' in outcome) {
       throw new ApiError(outcome.refusal.code, outcome.refusal.message);
     }
@@ -38,5 +36,35 @@ export class WorkerPool {
 
   close(): Promise<void> {
     return this.threads.destroy();
+  }
+
+  private async runWithinLimits<Output>(
+    request: TaskRequest,
+    signal: AbortSignal,
+  ): Promise<TaskOutcome<Output>> {
+    const overgrowth = new AbortController();
+    const ceiling = process.memoryUsage.rss() + GROWTH_LIMIT_BYTES;
+    const watch = setInterval(() => {
+      if (process.memoryUsage.rss() > ceiling) {
+        overgrowth.abort();
+      }
+    }, MEMORY_CHECK_MS);
+    try {
+      return await this.threads.run(request, {
+        signal: AbortSignal.any([signal, overgrowth.signal]),
+      });
+    } catch (error) {
+      if (overgrowth.signal.aborted) {
+        throw new ApiError(
+          'unreadable_document',
+          'This needs more than 2 GB of memory.',
+        );
+      }
+      throw signal.aborted
+        ? new ApiError('timeout', 'This took more than 60 seconds.')
+        : error;
+    } finally {
+      clearInterval(watch);
+    }
   }
 }

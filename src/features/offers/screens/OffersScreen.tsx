@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
@@ -13,6 +14,7 @@ import {
   Screen,
   ScreenScroll,
 } from '../../../shared/ui';
+import { BidSheetExport } from '../../export';
 import { OfferComparison } from '../components/OfferComparison';
 import { OfferDetails } from '../components/OfferDetails';
 import { OfferRanking } from '../components/OfferRanking';
@@ -80,6 +82,12 @@ export function OffersScreen(): ReactElement {
             />
           </EmptyState>
         )}
+        <IconRow
+          icon={FileSpreadsheet}
+          title={t('offers.bidSheet.title')}
+          detail={t('offers.bidSheet.detail')}
+          onPress={() => offers.openSheet({ kind: 'bid' })}
+        />
       </ScreenScroll>
       {sheet?.kind === 'offer' && (
         <OfferSheet
@@ -88,6 +96,7 @@ export function OffersScreen(): ReactElement {
           onClose={offers.closeSheet}
         />
       )}
+      {sheet?.kind === 'bid' && <BidSheetExport onClose={offers.closeSheet} />}
     </Screen>
   );
 }

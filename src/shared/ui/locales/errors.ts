@@ -45,6 +45,8 @@ const en: Record<AppErrorCode | 'unexpected', string> = {
   not_a_certificate: 'This document does not look like an energy certificate.',
   unreadable_document:
     'This document could not be read. Try the original file or a sharper scan.',
+  too_many_renders:
+    '{{maxRenders}} renders are already waiting in this project. Let one finish first.',
   rate_limited: 'Too many tries. Wait a few minutes.',
   internal_error: 'Something went wrong on the server. Try again.',
   ai_failed: 'The AI’s answer could not be used. Try again.',
@@ -101,6 +103,8 @@ const fr: typeof en = {
   not_a_certificate: 'Ce document ne ressemble pas à un DPE.',
   unreadable_document:
     'Ce document est illisible. Essayez le fichier d’origine ou un scan plus net.',
+  too_many_renders:
+    '{{maxRenders}} rendus sont déjà en attente dans ce projet. Attendez la fin de l’un d’eux.',
   rate_limited: 'Trop de tentatives. Patientez quelques minutes.',
   internal_error: 'Une erreur est survenue sur le serveur. Réessayez.',
   ai_failed: 'La réponse de l’IA est inutilisable. Réessayez.',

@@ -1,0 +1,19 @@
+import { renderingSchema, renderRequestSchema } from '@aplomb/core';
+import type { Api } from '../../shared/http/Api';
+import type { ServerContext } from '../../shared/ServerContext';
+import { queueRender } from './queueRender';
+
+export function addRenderRoutes(api: Api, { db }: ServerContext): void {
+  api.post(
+    '/ai/render',
+    {
+      schema: {
+        summary: 'Queue a rendering, which completes through sync',
+        body: renderRequestSchema,
+        response: { 202: renderingSchema },
+      },
+    },
+    async ({ user, body }, reply) =>
+      reply.code(202).send(await queueRender(db, user.id, body)),
+  );
+}
