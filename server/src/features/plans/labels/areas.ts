@@ -1,0 +1,78 @@
+import { LIMITS, roundHalfUp, UnitConverter } from '@aplomb/core';
+
+export interface PrintedArea {
+  areaM2: number;
+  hasDecimals: boolean;
+  /** OCR often loses the ², and `3.5 m` may then be a length. */
+  isSurelyArea: boolean;
+  /** The text on either side of it. */
+  before: string;
+  after: string;
+}
+
+/** What follows a letter may be the end of a misread figure, as in `B47` for `8.47`. */
+const START = String.raw`(?<![\p{L}\d.,'’"/])`;
+const METRIC = String.raw`${START}(?<whole>\d{1,4})(?: ?[.,] ?(?<decimals>\d{1,3}))?`;
+const IMPERIAL = String.raw`${START}(?<whole>\d{1,2},\d{3}|\d{1,5})(?:[.,](?<decimals>\d{1,2}))?`;
+/** The ², and what OCR makes of it. */
+const SQUARED = String.raw`(?: ?\^?2(?!\d)| ?[?*"”°]|['’7zè](?![\p{L}\d]))`;
+
+/** In order of trust: a label in both systems is taken in metres. */
+const SPELLINGS = [
+  {
+    source: String.raw`${START}(?<whole>\d{1,3}) ?m[2?*"”°] ?(?<decimals>\d{2})(?![\d.,]| ?(?:m|sq|sf|ft))`,
+  },
+  {
+    source: String.raw`${METRIC} ?(?:m${SQUARED}|sq\.? ?m|m[eè]tres? carr[eé]s?|square met(?:re|er)s?)`,
+  },
+  {
+    source: String.raw`${IMPERIAL} ?(?:s[qgay](?:uare)?[.,]? ?(?:feet|[ft]t?)|s\.?f\b|(?:ft|pi)${SQUARED})`,
+    isInFeet: true,
+  },
+  {
+    source: String.raw`\b(?:s|sh|su|surf|surface)\.? ?[=:] ?${METRIC}(?: ?m\b)?(?![\d.,]| ?[\p{L}'])`,
+  },
+  { source: String.raw`${METRIC} ?m(?![\p{L}\d]| ?[x×])`, isDoubtful: true },
+  { source: String.raw`${IMPERIAL} ?sq\b`, isInFeet: true, isDoubtful: true },
+].map(({ source, ...traits }) => ({
+  pattern: new RegExp(source, 'iu'),
+  ...traits,
+}));
+
+/** `3.20 x 4.10 m` and `HSP 2.50 m` stay lengths, even if OCR sees a mark after them. */
+const LEADS_TO_LENGTH =
+  /(?:\d ?m? ?[x×]|\b(?:h|ht|hsp|hsfp|hauteur|height|ceiling|plafond)\b[ .:=]*) ?$/i;
+
+const FEET = new UnitConverter('imperial');
+
+/** The area in a line of text: `12,40 m²`, `S = 12.4`, `12m²50` or `134 sq ft`. */
+export function findArea(line: string): PrintedArea | undefined {
+  const text = line.normalize('NFKC');
+  for (const { pattern, isInFeet, isDoubtful } of SPELLINGS) {
+    const match = pattern.exec(text);
+    if (!match) {
+      continue;
+    }
+    const { whole = '', decimals } = match.groups ?? {};
+    const figure = Number(`${whole.replace(',', '')}.${decimals ?? 0}`);
+    const areaM2 = roundHalfUp(
+      isInFeet ? FEET.storedQuantity(figure, 'm2') : figure,
+      4,
+    );
+    const before = text.slice(0, match.index);
+    if (
+      areaM2 > 0 &&
+      areaM2 <= LIMITS.surfaceM2 &&
+      !LEADS_TO_LENGTH.test(before)
+    ) {
+      return {
+        areaM2,
+        hasDecimals: decimals !== undefined,
+        isSurelyArea: !isDoubtful,
+        before,
+        after: text.slice(match.index + match[0].length),
+      };
+    }
+  }
+  return undefined;
+}

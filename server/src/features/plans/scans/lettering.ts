@@ -1,0 +1,119 @@
+import { heightOf, widthOf, type Box } from '../../../shared/documents/Box';
+import { openPicture, type Sheet } from '../../../shared/documents/Sheet';
+import { greyPicture, inkOf, type Ink } from './Ink';
+
+/** Pixels of ink that touch each other. */
+interface Mark {
+  pixels: number[];
+  darkest: number;
+  box: Box;
+}
+
+/** These are levels of ink. */
+const FAINTEST_STROKE = 22;
+const FAINTEST_EDGE = 30;
+const FAINTEST_LETTER = 45;
+/** As a share of the sheet's longer side. */
+const TALLEST_LETTER = 1 / 28;
+
+function withoutStraightStrokes(
+  { data, width, height }: Ink,
+  longest: number,
+): Ink {
+  const left = data.slice();
+
+  function wipeAlong(first: number, step: number, count: number): void {
+    let start = 0;
+    for (let end = 0; end <= count; end++) {
+      if (end < count && (data[first + end * step] ?? 0) > FAINTEST_STROKE) {
+        continue;
+      }
+      for (let place = start; end - start > longest && place < end; place++) {
+        left[first + place * step] = 0;
+      }
+      start = end + 1;
+    }
+  }
+
+  for (let row = 0; row < height; row++) {
+    wipeAlong(row * width, 1, width);
+  }
+  for (let column = 0; column < width; column++) {
+    wipeAlong(column, width, height);
+  }
+  return { data: left, width, height };
+}
+
+/** Lifts off the sheet the mark whose topmost pixel is `first`. */
+function liftMark(
+  { data, width }: Ink,
+  first: number,
+  isLifted: Uint8Array,
+): Mark {
+  const pixels = [first];
+  isLifted[first] = 1;
+  let [darkest, left, right, last] = [0, width, 0, first];
+  for (const pixel of pixels) {
+    darkest = Math.max(darkest, data[pixel] ?? 0);
+    left = Math.min(left, pixel % width);
+    right = Math.max(right, pixel % width);
+    last = Math.max(last, pixel);
+    for (const next of [pixel - 1, pixel + 1, pixel - width, pixel + width]) {
+      if ((data[next] ?? 0) > FAINTEST_EDGE && !isLifted[next]) {
+        isLifted[next] = 1;
+        pixels.push(next);
+      }
+    }
+  }
+  const box = {
+    left,
+    top: Math.floor(first / width),
+    right: right + 1,
+    bottom: Math.floor(last / width) + 1,
+  };
+  return { pixels, darkest, box };
+}
+
+/** OCR splits a page into ink and paper at one level, so each letter is brought to full black. */
+function onlyLetters(
+  ink: Ink,
+  tallest: number,
+): { letters: Ink; marks: Box[] } {
+  const marks: Box[] = [];
+  const letters = new Uint8ClampedArray(ink.data.length);
+  const isLifted = new Uint8Array(ink.data.length);
+  for (let first = 0; first < letters.length; first++) {
+    if ((ink.data[first] ?? 0) <= FAINTEST_EDGE || isLifted[first]) {
+      continue;
+    }
+    const { pixels, darkest, box } = liftMark(ink, first, isLifted);
+    if (
+      darkest > FAINTEST_LETTER &&
+      Math.min(widthOf(box), heightOf(box)) < tallest
+    ) {
+      marks.push(box);
+      for (const pixel of pixels) {
+        letters[pixel] = ((ink.data[pixel] ?? 0) * 255) / darkest;
+      }
+    }
+  }
+  return { letters: { ...ink, data: letters }, marks };
+}
+
+/** A plan as black lettering on white, without its walls and furniture, and where each mark of that lettering is. */
+export async function letteringOf(
+  sheet: Sheet,
+  sidePixels: number,
+): Promise<{ lettering: Sheet; marks: Box[] }> {
+  const tallest = sidePixels * TALLEST_LETTER;
+  const ink = await inkOf(await sheet.draw(sheet.box, sidePixels));
+  const { letters, marks } = onlyLetters(
+    withoutStraightStrokes(ink, tallest),
+    tallest,
+  );
+  const picture = await greyPicture(letters)
+    .negate()
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return { lettering: await openPicture(picture), marks };
+}

@@ -1,0 +1,51 @@
+import type { Ocr } from '../../../shared/documents/Ocr';
+import type { Sheet } from '../../../shared/documents/Sheet';
+import { findLabels, type Label } from '../labels/findLabels';
+import { mergeSheets, roomsOfSheet, type PlanRoom } from '../labels/rooms';
+import { checkLabel } from './checkLabel';
+import { letteringOf } from './lettering';
+import { Scan } from './Scan';
+
+const SIDE_PIXELS = 3_000;
+/** One room may be a chance reading of text that is upside down. */
+const FEWEST_UPRIGHT_ROOMS = 2;
+
+async function readLevelRooms(
+  scan: Scan,
+  deadline: number,
+): Promise<PlanRoom[]> {
+  const lines = await scan.readAll(deadline);
+  const labels: Label[] = [];
+  for (const label of findLabels(lines)) {
+    if (Date.now() < deadline) {
+      labels.push(await checkLabel(scan, label));
+    }
+  }
+  return roomsOfSheet(labels);
+}
+
+async function readEitherWayUp(
+  scan: Scan,
+  deadline: number,
+): Promise<PlanRoom[]> {
+  const rooms = await readLevelRooms(scan, deadline);
+  if (rooms.length >= FEWEST_UPRIGHT_ROOMS) {
+    return rooms;
+  }
+  const flipped = await readLevelRooms(scan.turned().turned(), deadline);
+  return flipped.length > rooms.length ? flipped : rooms;
+}
+
+/** The rooms on a picture of a plan, whichever way the sheet lies and its labels run. */
+export async function readScan(
+  original: Sheet,
+  ocr: Ocr,
+  deadline: number,
+): Promise<PlanRoom[]> {
+  const { lettering, marks } = await letteringOf(original, SIDE_PIXELS);
+  const scan = new Scan(ocr, { lettering, original }, marks);
+  return mergeSheets([
+    await readEitherWayUp(scan, deadline),
+    await readEitherWayUp(scan.turned(), deadline),
+  ]);
+}
