@@ -1,10 +1,16 @@
-export const plansStrings = { en: { title: '' }, fr: { title: '' } };
-export function PlansScreen(): null {
-  return null;
-}
-export function PackageDescriptionScreen(): null {
-  return null;
-}
-export function PlansRow(): null {
-  return null;
-}
+export { AddPlanFilesUseCase } from './application/AddPlanFilesUseCase';
+export { ApprovePackagesUseCase } from './application/ApprovePackagesUseCase';
+export { DeleteNodeUseCase } from './application/DeleteNodeUseCase';
+export { EditDescriptionUseCase } from './application/EditDescriptionUseCase';
+export { MoveNodeUseCase } from './application/MoveNodeUseCase';
+export { PriceItemsUseCase } from './application/PriceItemsUseCase';
+export { ReadPlansUseCase } from './application/ReadPlansUseCase';
+export { RemovePlanFileUseCase } from './application/RemovePlanFileUseCase';
+export { SavePackageUseCase } from './application/SavePackageUseCase';
+export { SaveZoneUseCase } from './application/SaveZoneUseCase';
+export { WriteDescriptionsUseCase } from './application/WriteDescriptionsUseCase';
+export { PlansRow } from './components/PlansRow';
+export { PlansApi } from './infrastructure/PlansApi';
+export { plansStrings } from './locales/strings';
+export { PackageDescriptionScreen } from './screens/PackageDescriptionScreen';
+export { PlansScreen } from './screens/PlansScreen';

@@ -1,0 +1,106 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  ChoiceSheet,
+  Sheet,
+  Text,
+} from '../../../../shared/ui';
+import { stepsFrom, type TreeRow } from '../../domain/tree';
+import type { StructureViewModel } from '../../hooks/useStructureStep';
+import { EditNodeSheet } from './EditNodeSheet';
+
+interface Props {
+  row: TreeRow;
+  structure: StructureViewModel;
+}
+
+export function NodeMenu({ row, structure }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [action, setAction] = useState<'edit' | 'changeZone' | 'delete'>();
+  const { rows, move, remove, closeSheet } = structure;
+  const { node } = row;
+  const { up, down } = stepsFrom(rows, node);
+  const count = structure.lineCountOf(node);
+  const otherZones = rows
+    .filter(other => other.node.type === 'zone' && other.id !== row.zone.id)
+    .map(({ zone }) => ({ value: zone.id, label: zone.name }));
+
+  if (action === 'delete') {
+    return (
+      <Sheet
+        title={t('plans.tree.deleteQuestion', { name: node.name })}
+        onClose={closeSheet}
+      >
+        <Text tone="muted">{t('plans.tree.holdsLines', { count })}</Text>
+        <Button
+          variant="secondary"
+          label={t('plans.tree.keepLines', { count })}
+          onPress={() => remove(node, 'keep')}
+        />
+        <Button
+          variant="destructive"
+          label={t('plans.tree.deleteLines', { count })}
+          onPress={() => remove(node, 'delete')}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={node.name} onClose={closeSheet}>
+      <Button
+        variant="secondary"
+        icon={Pencil}
+        label={t(
+          node.type === 'zone' ? 'plans.tree.editZone' : 'plans.tree.rename',
+        )}
+        onPress={() => setAction('edit')}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={ArrowUp}
+          label={t('plans.tree.moveUp')}
+          isDisabled={!up}
+          onPress={() => up && move(node, up)}
+        />
+        <Button
+          variant="secondary"
+          icon={ArrowDown}
+          label={t('plans.tree.moveDown')}
+          isDisabled={!down}
+          onPress={() => down && move(node, down)}
+        />
+      </ButtonRow>
+      {node.type === 'workPackage' && otherZones.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={FolderInput}
+          label={t('plans.tree.changeZone')}
+          onPress={() => setAction('changeZone')}
+        />
+      )}
+      <Button
+        variant="destructive"
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={() => (count > 0 ? setAction('delete') : remove(node, 'keep'))}
+      />
+      {action === 'edit' && <EditNodeSheet row={row} onClose={closeSheet} />}
+      {action === 'changeZone' && (
+        <ChoiceSheet
+          title={t('plans.tree.changeZone')}
+          choices={otherZones}
+          onSelect={zoneId => move(node, { zoneId, index: Infinity })}
+          onClose={() => setAction(undefined)}
+        />
+      )}
+    </Sheet>
+  );
+}
