@@ -112,10 +112,11 @@ function agreedArea(readings: Label[], name = ''): PrintedArea | undefined {
 /** Reads a label again from close up. It keeps an area only when the readings agree on it. */
 export async function checkLabel(scan: Scan, label: Label): Promise<Label> {
   const readings = [label];
+  const fullest = (): Label =>
+    readings.find(({ name, area }) => name && area) ?? label;
   let checked = label;
   for (const closeUp of CLOSE_UPS) {
-    const fullest = readings.find(({ name, area }) => name && area) ?? label;
-    const reading = await readCloseUp(scan, fullest, closeUp);
+    const reading = await readCloseUp(scan, fullest(), closeUp);
     if (reading) {
       readings.push({
         ...reading,
@@ -124,7 +125,7 @@ export async function checkLabel(scan: Scan, label: Label): Promise<Label> {
       });
     }
     const name = agreedName(readings);
-    checked = { ...label, name, area: agreedArea(readings, name) };
+    checked = { ...fullest(), name, area: agreedArea(readings, name) };
     const hasNoArea =
       readings.length >= READINGS_OF_A_NAME &&
       !readings.some(({ area }) => area);

@@ -1,3 +1,4 @@
+import { isCentredIn } from '../../../shared/documents/Box';
 import type { Ocr } from '../../../shared/documents/Ocr';
 import type { Sheet } from '../../../shared/documents/Sheet';
 import { findLabels, type Label } from '../labels/findLabels';
@@ -10,6 +11,17 @@ const SIDE_PIXELS = 3_000;
 /** One room may be a chance reading of text that is upside down. */
 const FEWEST_UPRIGHT_ROOMS = 2;
 
+/** A line through a label cuts it in pieces, and the close-up of each piece finds the whole. */
+function withoutRepeats(labels: Label[]): Label[] {
+  const named = labels.filter(label => label.name);
+  return named.filter(label => {
+    const alike = named.filter(
+      ({ box }) => isCentredIn(box, label.box) || isCentredIn(label.box, box),
+    );
+    return label === (alike.find(({ area }) => area) ?? alike[0]);
+  });
+}
+
 async function readLevelRooms(
   scan: Scan,
   deadline: number,
@@ -21,7 +33,7 @@ async function readLevelRooms(
       labels.push(await checkLabel(scan, label));
     }
   }
-  return roomsOfSheet(labels);
+  return roomsOfSheet(withoutRepeats(labels));
 }
 
 async function readEitherWayUp(
