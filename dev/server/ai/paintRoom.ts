@@ -4,6 +4,9 @@ import type { ImageEdit } from '../../../server/src/shared/ai/AiClient';
 import { ApiError } from '../../../server/src/shared/http/ApiError';
 import { drawLabel } from '../../../server/src/shared/images/drawLabel';
 
+const WALL_SHARE = 0.67;
+const SAME_SURFACE_DISTANCE = 48;
+const DEFAULT_WALL_TINT = '#c5d3e0';
 const WALL_TINTS = {
   'white|blanc': '#f5f2ea',
   'sand|sable|beige': '#dfcdb0',
@@ -15,7 +18,7 @@ const WALL_TINTS = {
   'grey|gray|gris': '#a9adb3',
 };
 const FLOOR_TONES = {
-  'oak|chene|parquet|wood|bois': '#d6aa6e',
+  'oak|chene|herringbone|hongrie|wood|bois': '#d6aa6e',
   'walnut|noyer': '#6b4630',
   'concrete|beton': '#9b9b98',
   'stone|pierre|terrazzo|tiles|carrelage': '#d8d2c4',
@@ -36,7 +39,31 @@ function lastNamed(
   return mentions.sort((a, b) => b.index - a.index)[0]?.colour;
 }
 
-/** Tints the upper part of the photo as its walls and the lower part as its floor, and marks it as a stand-in. */
+/** In a band of RGB rows, gives the commonest colour and its shades the new one. */
+async function repaint(
+  band: Buffer,
+  width: number,
+  hex: string,
+): Promise<void> {
+  const raw = { width, height: band.length / 3 / width, channels: 3 } as const;
+  const { r, g, b } = (await sharp(band, { raw }).stats()).dominant;
+  const paint = Buffer.from(hex.slice(1), 'hex');
+  for (let at = 0; at < band.length; at += 3) {
+    const [red, green, blue] = [
+      band.readUInt8(at),
+      band.readUInt8(at + 1),
+      band.readUInt8(at + 2),
+    ];
+    if (Math.hypot(red - r, green - g, blue - b) < SAME_SURFACE_DISTANCE) {
+      const shade = (red + green + blue) / (r + g + b);
+      paint.forEach(
+        (value, channel) => (band[at + channel] = Math.min(255, value * shade)),
+      );
+    }
+  }
+}
+
+/** Repaints the upper part of the photo as its walls and the lower part as its floor, and marks it as a stand-in. */
 export async function paintRoom({
   image,
   prompt,
@@ -47,21 +74,23 @@ export async function paintRoom({
   if (words.includes('test timeout')) {
     throw new ApiError('ai_timeout', 'The stand-in was asked to time out.');
   }
-  const tints = `<svg width="${width}" height="${height}" fill-opacity="0.55">
-    <rect width="100%" height="67%" fill="${lastNamed(WALL_TINTS, words) ?? '#ffffff'}"/>
-    <rect y="67%" width="100%" height="33%" fill="${lastNamed(FLOOR_TONES, words) ?? 'none'}"/></svg>`;
-  return sharp(image)
-    .normalise()
-    .composite([
-      { input: Buffer.from(tints) },
-      {
-        input: await drawLabel('Stand-in, not a real render', {
-          width,
-          height,
-        }),
-        gravity: 'north',
-      },
-    ])
+  const pixels = await sharp(image).toColourspace('srgb').raw().toBuffer();
+  const floorStart = Math.round(height * WALL_SHARE) * width * 3;
+  const floorTone = lastNamed(FLOOR_TONES, words);
+  await repaint(
+    pixels.subarray(0, floorStart),
+    width,
+    lastNamed(WALL_TINTS, words) ?? DEFAULT_WALL_TINT,
+  );
+  if (floorTone) {
+    await repaint(pixels.subarray(floorStart), width, floorTone);
+  }
+  const label = await drawLabel('Stand-in, not a real render', {
+    width,
+    height,
+  });
+  return sharp(pixels, { raw: { width, height, channels: 3 } })
+    .composite([{ input: label, gravity: 'north' }])
     .jpeg()
     .toBuffer();
 }

@@ -1,6 +1,6 @@
 const en = {
   title: 'Energy certificate',
-  invitation: 'Import it to price its recommendations',
+  invitation: 'Price its recommendations',
   empty: {
     title: 'Import your certificate',
     message:
@@ -55,7 +55,7 @@ const en = {
 
 const fr: typeof en = {
   title: 'DPE',
-  invitation: 'Importez-le pour chiffrer ses recommandations',
+  invitation: 'Chiffrez ses recommandations',
   empty: {
     title: 'Importez votre DPE',
     message:

@@ -1,6 +1,6 @@
 const en = {
   title: 'Contractor offers',
-  invitation: 'Compare quotes with the estimate',
+  invitation: 'Compare their quotes',
   count_one: '{{count}} offer',
   count_other: '{{count}} offers',
   add: 'Add an offer',
@@ -90,7 +90,7 @@ const en = {
 
 const fr: typeof en = {
   title: 'Devis des entreprises',
-  invitation: 'Comparez les devis à l’estimation',
+  invitation: 'Comparez-les à l’estimation',
   count_one: '{{count}} devis',
   count_other: '{{count}} devis',
   add: 'Ajouter un devis',
