@@ -7,36 +7,32 @@ import { ApiError } from '../../../server/src/shared/http/ApiError';
 
 const SLOW_MS = 5_000;
 
-const CODES_BY_WORDS: [RegExp, ...string[]][] = [
+/** Each wish is a name in the price book, so the server has nothing more to ask about it. */
+const WISHES_BY_WORDS: [RegExp, ...unknown[]][] = [
   [
-    /(redo|renovate|new|refaire|renover) (\S+ ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/,
-    'renovate-whole-room',
+    /(redo|renovate|new|refaire|renover) ((an?|my|our|the|la|ma|\d\S*|m2) ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/,
+    'renovate',
   ],
-  [/walk.in|italienne/, 'walk-in-shower'],
-  [/paint|peinture|peindre/, 'paint-walls', 'paint-ceiling'],
-  [/colou?r|couleur|^(?!.*(insulat|isol)).*\b(walls|murs)\b/, 'paint-walls'],
-  [/laminate|stratifie/, 'laminate-floor'],
-  [/\btiles?\b|carrelage/, 'floor-tiling'],
+  [/walk.in|italienne/, 'walk-in shower'],
+  [/paint|peinture|peindre/, 'paint'],
+  [/^(?!.*(insulat|isol|til|carrel)).*\b(walls|murs)\b/, 'paint walls'],
+  [/flooring|new floor|\bsol\b|parquet|\boak|chene/, 'oak flooring'],
+  [/laminate|stratifie/, 'laminate'],
+  [/\btiles?\b|carrelage/, 'floor tiles'],
   [/carpet|moquette/, 'carpet'],
-  [/concrete|beton cire/, 'polished-concrete'],
-  [
-    /^(?!.*(laminate|stratifie|tile|carrelage|carpet|moquette|concrete|beton)).*(flooring|new floor|\bsol\b|parquet|\boak|chene)/,
-    'engineered-wood-floor',
-  ],
-  [/\bloft|attic|combles/, 'loft-insulation'],
+  [/concrete|beton cire/, 'polished concrete'],
+  [/\bloft|attic|combles/, 'loft insulation'],
   [
     /(insulat|isol)\w* (\S+ ){0,2}(walls|murs)|wall insulation/,
-    'internal-wall-insulation',
+    'wall insulation',
   ],
-  [/(insulat|isol)\w* (\S+ ){0,2}(floor|planchers? bas)/, 'floor-insulation'],
-  [/windows|glazing|fenetres|vitrage/, 'pvc-window'],
-  [/heat pump(?! water)|pompe a chaleur/, 'air-water-heat-pump'],
-  [/heat.pump water|thermodynamique/, 'heat-pump-water-heater'],
-  [/ventilation|vmc/, 'humidity-ventilation'],
+  [/(insulat|isol)\w* (\S+ ){0,2}(floor|planchers? bas)/, 'floor insulation'],
+  [/windows|glazing|fenetres|vitrage/, 'double glazing'],
+  [/heat pump(?! water)|pompe a chaleur/, 'heat pump'],
+  [/heat.pump water|thermodynamique/, 'heat pump water heater'],
+  [/ventilation|vmc/, 'ventilation'],
+  [/test invalid/, 'smoke alarm', { quantity: -1 }],
 ];
-
-const VALID_ITEM = { code: 'smoke-alarm' };
-const INVALID_ITEM = { label: 'Item with no price', quantity: -1 };
 
 /** The user's words, which the prompt quotes on its last line. */
 function requestOf(task: AiTask): string {
@@ -64,16 +60,13 @@ export async function answerChat(task: AiTask): Promise<unknown> {
     await wait(SLOW_MS, task.signal);
   }
 
-  const work = [
-    ...CODES_BY_WORDS.filter(([words]) => words.test(text)).flatMap(
-      ([, ...codes]) => codes.map(code => ({ code })),
-    ),
-    ...(text.includes('test invalid') ? [VALID_ITEM, INVALID_ITEM] : []),
-  ];
+  const work = WISHES_BY_WORDS.filter(([words]) => words.test(text)).flatMap(
+    ([, ...wishes]) => wishes,
+  );
   const [kind] = findRoomKinds(text);
   if (!kind && work.length === 0) {
     return { rooms: [] };
   }
-  const m2 = readFigures(text).find(figure => figure.unit === 'm2')?.value;
+  const m2 = readFigures(text).find(({ unit }) => unit === 'm2')?.value ?? null;
   return { rooms: [{ room: kind?.id ?? 'whole home', m2, work }] };
 }

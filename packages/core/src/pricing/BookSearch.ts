@@ -4,6 +4,13 @@ import { TRADE_NAMES } from '../vocabulary';
 import type { PriceBook, Service } from './priceBook';
 import { TEMPLATE_CODES } from './templates/draftRoom';
 
+export interface Mention {
+  service: Service;
+  score: number;
+  /** One of its names is there in full, and no word is left over. */
+  isExact: boolean;
+}
+
 const FIELD_WEIGHTS = {
   label: 4,
   keywords: 3,
@@ -19,7 +26,15 @@ const STOP_WORDS = new Set(
   ].flatMap(words => words.split(' ')),
 );
 
+/** These tell two services apart, but name none by themselves. */
+const GENERAL_WORD =
+  /^(add|extra|fit|install|lay|new|old|put|replac|ajout|ancien|mettre|nouv|pos|remplac)(e|er|es|ing|ation|ement|eau|elle)?[sx]?$/;
+
 const SHORTEST_WORD_WITH_TYPO = 5;
+
+/** Rounds to one typo, and to two from seven letters. */
+const TYPOS_PER_LETTER = 0.22;
+const VERB = /^(.{4,})(?:ing|ed|er)$/;
 
 function allowingTypos(count: number): SearchOptions {
   return { fuzzy: term => term.length >= SHORTEST_WORD_WITH_TYPO && count };
@@ -59,6 +74,22 @@ function prominence({ code, trade, unit }: Service): number {
     return 0.6;
   }
   return TEMPLATE_CODES.has(code) ? 1.5 : 1;
+}
+
+/** "Painted" and "isoler" stand for all the words that start like them. */
+function stemsOf(words: string[]): string[] {
+  return words.flatMap(word => VERB.exec(word)?.[1] ?? []);
+}
+
+/** How many words the longest of a service's names has, among those that were matched in full. */
+function longestNameMatched(
+  { label, keywords }: Service,
+  terms: string[],
+): number {
+  const names = [...Object.values(label), ...Object.values(keywords).flat()]
+    .map(splitWords)
+    .filter(words => words.every(word => terms.includes(toSingular(word))));
+  return Math.max(0, ...names.map(words => words.length));
 }
 
 /** Finds services by their words in either language. Indexing takes a moment, so keep one for each book. */
@@ -104,6 +135,38 @@ export class BookSearch {
   shortlist(text: string, limit: number): Service[] {
     const distinctWords = [...new Set(splitWords(text))].join(' ');
     return this.search(distinctWords, allowingTypos(1)).slice(0, limit);
+  }
+
+  /** For a few words of a message: the services whose label or keywords they come nearest to spelling out. */
+  mentionedIn(phrase: string): Mention[] {
+    const words = [...new Set(splitWords(phrase))];
+    const tellingWords = words.filter(word => !GENERAL_WORD.test(word));
+    const unknownWords = tellingWords.filter(
+      word => this.search(word, {}).length === 0,
+    );
+    const queries = [
+      ...words,
+      { queries: unknownWords, ...allowingTypos(TYPOS_PER_LETTER) },
+      { queries: stemsOf(words), prefix: true },
+    ];
+    return this.index
+      .search({ queries }, { fields: ['label', 'keywords'] })
+      .filter(({ queryTerms }) =>
+        queryTerms.some(term => !GENERAL_WORD.test(term)),
+      )
+      .map(({ service, terms, queryTerms, score }) => {
+        const nameLength = longestNameMatched(service, terms);
+        return {
+          service,
+          score: score * (1 + nameLength) ** 2,
+          isExact:
+            nameLength > 0 &&
+            tellingWords.every(word =>
+              queryTerms.some(term => word.startsWith(term)),
+            ),
+        };
+      })
+      .sort((a, b) => b.score - a.score);
   }
 
   private search(query: string, options: SearchOptions): Service[] {

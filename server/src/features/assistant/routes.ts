@@ -4,10 +4,12 @@ import { callerSignal } from '../../shared/http/callerSignal';
 import type { ServerContext } from '../../shared/ServerContext';
 import { composeReply } from './conversation/composeReply';
 import { loadConversation } from './conversation/loadConversation';
+import { RecentAnswers } from './model/RecentAnswers';
 import { understandRequest } from './model/understandRequest';
 
 export function addAssistantRoutes(api: Api, context: ServerContext): void {
   const search = new BookSearch(context.priceBook);
+  const answers = new RecentAnswers(context.ai);
 
   api.post(
     '/ai/chat',
@@ -21,11 +23,11 @@ export function addAssistantRoutes(api: Api, context: ServerContext): void {
     async ({ user, body }, reply) => {
       const signal = callerSignal(reply);
       const conversation = await loadConversation(context, user.id, body);
-      const understanding = await understandRequest(conversation, {
-        ai: context.ai,
+      const understanding = await understandRequest(
+        conversation,
         search,
-        signal,
-      });
+        prompt => answers.ask(prompt, conversation, signal),
+      );
       return composeReply(conversation, understanding);
     },
   );

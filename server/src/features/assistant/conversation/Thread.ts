@@ -5,6 +5,8 @@ import {
   type Site,
 } from '@aplomb/core';
 import { readSite } from '../text/readSite';
+import { findRoomKinds } from '../text/roomKinds';
+import { withCorrections } from '../text/withCorrections';
 import { QUESTIONS, type Answer, type Question } from './questions';
 
 /** A user's turn, with the assistant's turn that it follows. */
@@ -30,6 +32,13 @@ function toExchange(turn: ChatTurn, before?: ChatTurn): Exchange {
   );
   if (!question) {
     return { asked, turn };
+  }
+  const askedRooms = findRoomKinds(asked);
+  const isAboutAnotherRoom =
+    question.about === 'room' &&
+    findRoomKinds(turn.text).some(kind => !askedRooms.includes(kind));
+  if (isAboutAnotherRoom) {
+    return { asked, question, turn };
   }
   const folded = foldText(turn.text);
   const answer =
@@ -68,7 +77,7 @@ export class Thread {
   get requestText(): string {
     return this.request
       .filter(exchange => !isPlainAnswer(exchange))
-      .map(({ turn }) => turn.text)
+      .map(({ turn }) => withCorrections(turn.text))
       .join('\n')
       .slice(-REQUEST_CHARACTERS);
   }
@@ -76,11 +85,15 @@ export class Thread {
   get earlierTexts(): string[] {
     return this.earlier
       .filter(exchange => !isPlainAnswer(exchange))
-      .map(({ turn }) => turn.text);
+      .map(({ turn }) => withCorrections(turn.text));
   }
 
   get source(): LineSource {
     return this.request[0]?.turn.source ?? 'assistant';
+  }
+
+  get isAtPlainAnswer(): boolean {
+    return this.request.slice(-1).some(isPlainAnswer);
   }
 
   get questionCount(): number {

@@ -1,9 +1,11 @@
-import { foldText, type BookSearch, type Service } from '@aplomb/core';
-import { splitClauses } from '../text/splitClauses';
+import { foldText, type BookSearch, type Mention } from '@aplomb/core';
+import { withoutFigures } from '../text/readFigures';
+import { withoutRoomWords } from '../text/roomKinds';
 
-const SERVICES_PER_CLAUSE = 4;
-const SERVICES_PER_REQUEST = 40;
-const SEARCH_DEPTH = 20;
+const SHORTLIST_LENGTH = 5;
+
+/** A service that scores less than this share of the best is only noise to the model. */
+const SHARE_OF_BEST_SCORE = 0.15;
 
 /** The chat itemizes these, from the room templates and the forgotten-work rules. */
 const ALL_IN_CODES = [
@@ -17,35 +19,37 @@ const ALL_IN_CODES = [
   'heavy-home-renovation',
 ];
 
-/** Services that share their words with the usual ones, and are meant only when the request says so. */
+/** Services that share their words with the usual ones, and are meant only when the wish says so. */
 const ON_REQUEST = [
   { code: /-hour$/, words: /hour|heure|\d ?h\b/ },
   {
     code: /-labour$/,
     words:
-      /labou?r|fitting only|bought|already have|pose seule|main.d.oeuvre|achete|j'ai deja|fourni/,
+      /labou?r|fitting only|bought|my own|pose seule|main.d.oeuvre|achete|je fournis/,
   },
 ];
 
-function isOnOffer({ code }: Service, request: string): boolean {
-  return (
-    !ALL_IN_CODES.includes(code) &&
-    ON_REQUEST.every(rule => !rule.code.test(code) || rule.words.test(request))
+/** The services that a wish may mean, best first. */
+export function shortlistServices(wish: string, search: BookSearch): Mention[] {
+  const withheld = ON_REQUEST.filter(
+    ({ words }) => !words.test(foldText(wish)),
   );
-}
-
-/** The few services that the model chooses from. Each clause has its share, so that none crowds out another. */
-export function shortlistServices(text: string, search: BookSearch): Service[] {
-  const request = foldText(text);
-  const ranked = splitClauses(text).flatMap(clause =>
+  const find = (words: string): Mention[] =>
     search
-      .shortlist(clause.replace(/\d\S*/g, ''), SEARCH_DEPTH)
-      .filter(service => isOnOffer(service, request))
-      .slice(0, SERVICES_PER_CLAUSE)
-      .map((service, rank) => ({ service, rank })),
-  );
-  const bestFirst = ranked
-    .toSorted((a, b) => a.rank - b.rank)
-    .map(({ service }) => service);
-  return [...new Set(bestFirst)].slice(0, SERVICES_PER_REQUEST);
+      .mentionedIn(words)
+      .filter(({ service }) => !ALL_IN_CODES.includes(service.code))
+      .filter(
+        ({ service }) => !withheld.some(({ code }) => code.test(service.code)),
+      );
+
+  // A room's name helps to name a garage door, but most often it only says where.
+  const words = withoutFigures(wish);
+  const asWritten = find(words);
+  const mentions = asWritten[0]?.isExact
+    ? asWritten
+    : find(withoutRoomWords(words));
+  const lowestScore = (mentions[0]?.score ?? 0) * SHARE_OF_BEST_SCORE;
+  return mentions
+    .filter(({ score }) => score >= lowestScore)
+    .slice(0, SHORTLIST_LENGTH);
 }

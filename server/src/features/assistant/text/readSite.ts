@@ -71,3 +71,11 @@ export function readCeilingHeight(text: string): number | undefined {
         unit === 'm' && value >= LOWEST_CEILING_M && value <= HIGHEST_CEILING_M,
     )?.value;
 }
+
+/** "Third floor" is no reason to look for flooring. */
+export function withoutSitePhrases(text: string): string {
+  return [NUMBERED_FLOOR, ...PHRASES.map(([phrase]) => phrase)].reduce(
+    (rest, phrase) => rest.replace(phrase, ' '),
+    withPlainNumbers(text),
+  );
+}

@@ -1,6 +1,7 @@
 import {
   foldText,
   ROOM_NAMES,
+  type Room,
   type RoomType,
   type Translated,
 } from '@aplomb/core';
@@ -11,57 +12,104 @@ export interface RoomKind {
   roomType: RoomType;
   name: Translated;
   words: RegExp;
+  /** "The other bedroom". */
+  another: RegExp;
+  /** The text that leads up to its area: "the bedroom is about". */
+  beforeArea: RegExp;
+  /** The text that follows its area: "master bedroom". */
+  afterArea: RegExp;
 }
 
-function kind(
+/** What may stand between a room and its area. The last is the area of a like room, in "bedrooms of 12 m² and 10 m²". */
+const LINKS = [
+  "is|it's|its|of|which|measures|about|around|roughly|approx|only",
+  "de|d'|qui|elle|il|fait|mesure|environ|env|parentale|principale",
+  String.raw`\d|[\d.,]+ ?m2 (and|et)`,
+].join('|');
+
+function defineKind(
   id: string,
   roomType: RoomType,
   words: string,
   name = ROOM_NAMES[roomType],
 ): RoomKind {
-  return { id, roomType, name, words: new RegExp(`\\b(${words})s?\\b`) };
+  const room = String.raw`\b(${words})s?\b`;
+  return {
+    id,
+    roomType,
+    name,
+    words: new RegExp(room),
+    another: new RegExp(
+      `(other|second|third|autre|deuxieme|seconde|troisieme) ${room}`,
+    ),
+    beforeArea: new RegExp(`${room}([ ,:(=~-]*(${LINKS})){0,4}[ ,:(=~-]*$`),
+    afterArea: new RegExp(`^ (?!in |dans |and |et )([a-z]+ )?${room}`),
+  };
 }
 
+export const WHOLE_HOME = defineKind(
+  'whole home',
+  'home',
+  'house|home|flat|apartment|bungalow|studio|maison|pavillon|appart|appartement|logement|[tf][1-6]',
+);
+
 export const ROOM_KINDS = [
-  kind(
+  defineKind(
     'bathroom',
     'bathroom',
     'bath ?ro+m|shower room|en.?suite|sall?es? d(e bain|.?eau)|sdb',
   ),
-  kind('kitchen', 'kitchen', 'kitchen|cuisine'),
-  kind(
+  defineKind('kitchen', 'kitchen', 'kitchen|cuisine'),
+  defineKind(
     'living room',
     'living',
     'living ?room|sitting room|lounge|salon|sejour|piece (de vie|a vivre)',
   ),
-  kind('dining room', 'living', 'dining room|salle a manger', {
+  defineKind('dining room', 'living', 'dining room|salle a manger', {
     en: 'Dining room',
     fr: 'Salle à manger',
   }),
-  kind('bedroom', 'bedroom', 'bed ?ro+m|nursery|chambre'),
-  kind('toilet', 'toilet', 'toilet|loo|cloakroom|toilette|wc'),
-  kind('hall', 'hall', "hall|hallway|(?<!d')entree(?! d)"),
-  kind('corridor', 'hall', 'corridor|landing|couloir|palier', {
+  defineKind('bedroom', 'bedroom', 'bed ?ro+m|nursery|chambre'),
+  defineKind('toilet', 'toilet', 'toilet|loo|cloakroom|toilette|wc'),
+  defineKind('hall', 'hall', "hall|hallway|(?<!d')entree(?! d)"),
+  defineKind('corridor', 'hall', 'corridor|landing|couloir|palier', {
     en: 'Corridor',
     fr: 'Couloir',
   }),
-  kind('office', 'office', 'office|study|bureau'),
-  kind('utility room', 'utility', 'utility room|laundry|buanderie|cellier'),
-  kind('garage', 'other', 'garage', { en: 'Garage', fr: 'Garage' }),
-  kind('basement', 'other', 'basement|cellar|cave|sous.sol', {
+  defineKind('office', 'office', 'office|study|bureau'),
+  defineKind(
+    'utility room',
+    'utility',
+    'utility room|laundry|buanderie|cellier',
+  ),
+  defineKind('garage', 'other', 'garage', { en: 'Garage', fr: 'Garage' }),
+  defineKind('basement', 'other', 'basement|cellar|cave|sous.sol', {
     en: 'Basement',
     fr: 'Sous-sol',
   }),
-  kind('garden', 'outdoor', 'garden|yard|jardin|cour'),
-  kind(
-    'whole home',
-    'home',
-    'house|home|flat|apartment|bungalow|studio|maison|pavillon|appart|appartement|logement|[tf][1-6]',
-  ),
-  kind('other room', 'other', 'other room|autre piece'),
+  defineKind('outdoors', 'outdoor', 'garden|yard|jardin|cour'),
+  WHOLE_HOME,
+  defineKind('other room', 'other', 'other room|autre piece'),
 ];
 
 export function findRoomKinds(text: string): RoomKind[] {
   const folded = foldText(text);
   return ROOM_KINDS.filter(({ words }) => words.test(folded));
+}
+
+export function withoutRoomWords(text: string): string {
+  return ROOM_KINDS.reduce(
+    (rest, { words }) => rest.replace(words, ' '),
+    foldText(text),
+  );
+}
+
+export function kindOf({ name, roomType }: Room): RoomKind | undefined {
+  const ofType = ROOM_KINDS.filter(
+    kind => kind.roomType === (roomType ?? kind.roomType),
+  );
+  return (
+    ofType.find(({ words }) => words.test(foldText(name))) ??
+    ofType.find(kind => roomType && kind.name === ROOM_NAMES[roomType])
+  );
 }

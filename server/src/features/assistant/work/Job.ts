@@ -13,6 +13,7 @@ const price = unitPriceSchema.positive();
 /** Work that is not in the price book, with the model's own prices. */
 export const unlistedWorkSchema = z.object({
   label,
+  description: z.string().max(1_000),
   quantity,
   unit,
   low: price,

@@ -13,8 +13,8 @@ import {
   type Quality,
   type Service,
 } from '@aplomb/core';
-import type { Job, UnlistedWork } from './Job';
-import { displacedCodes } from './roomParts';
+import type { Job, ListedWork, UnlistedWork } from './Job';
+import { displacedCodes, findRoomPart } from './roomParts';
 
 export interface Drafting {
   quality: Quality;
@@ -22,9 +22,17 @@ export interface Drafting {
   pricing: PricingContext;
 }
 
+/** Of two coverings for the whole of one floor, the second is a change of mind. */
+function withOneFloor(listed: ListedWork[]): ListedWork[] {
+  const dropped = listed
+    .filter(({ code, quantity }) => findRoomPart(code) === 'floor' && !quantity)
+    .slice(0, -1);
+  return listed.filter(work => !dropped.includes(work));
+}
+
 function servicesOf(job: Job, book: PriceBook): Service[] {
   const { roomType = 'other' } = job.room;
-  const chosenCodes = job.listed.map(({ code }) => code);
+  const chosenCodes = withOneFloor(job.listed).map(({ code }) => code);
   const displaced = displacedCodes(chosenCodes, job.keptParts);
   const template = job.scope ? templateServices(roomType, job.scope, book) : [];
   // The template comes last so that its rule stands: it knows what the other work leaves to do.
@@ -43,12 +51,12 @@ function servicesOf(job: Job, book: PriceBook): Service[] {
 }
 
 function draftUnlisted(
-  { label, quantity, unit, low, mid, high }: UnlistedWork,
+  { label, description, quantity, unit, low, mid, high }: UnlistedWork,
   { quality, source }: Drafting,
 ): Priced<LineDraft> {
   return {
     label,
-    description: '',
+    description,
     quantity,
     unit,
     quality,
@@ -67,7 +75,9 @@ export function draftJob(job: Job, drafting: Drafting): Priced<Proposal>[] {
   const { room } = job;
   const { quality, source, pricing } = drafting;
   const quantities = new Map(
-    job.listed.map(work => [work.code, work.quantity]),
+    job.listed
+      .filter(work => work.quantity)
+      .map(work => [work.code, work.quantity]),
   );
   const listed = servicesOf(job, pricing.book).map(service => {
     const quantity = quantities.get(service.code);

@@ -86,3 +86,7 @@ export function displacedCodes(
     return isReplaced ? [...choices, ...extras] : [];
   });
 }
+
+export function findRoomPart(code: string): RoomPartName | undefined {
+  return ROOM_PART_NAMES.find(name => ROOM_PARTS[name].choices.includes(code));
+}
