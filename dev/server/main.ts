@@ -11,7 +11,7 @@ const FILES_FOLDER = fileURLToPath(
 
 await runDev({
   createAuthenticator: passwordAuthenticator,
-  fileStore: new FolderFileStore(FILES_FOLDER),
+  fileStore: new FolderFileStore(process.env.FILES_DIR || FILES_FOLDER),
   seed: seedTestLogin,
   login: `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
 }).catch(exitWithReason);

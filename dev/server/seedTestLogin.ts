@@ -1,5 +1,6 @@
 import type { Session } from '@aplomb/core';
 import type { RunningServer } from '../../server/src/app/startServer';
+import { storeDemoCovers } from './demoCovers';
 import { demoRecords } from './demoProjects';
 
 export const TEST_LOGIN = {
@@ -8,15 +9,16 @@ export const TEST_LOGIN = {
 };
 
 export async function addDemoProjects(
-  { api, context }: RunningServer,
+  server: RunningServer,
   token: string,
 ): Promise<void> {
-  await api.inject({
+  await server.api.inject({
     method: 'PUT',
     url: '/records',
     headers: { authorization: `Bearer ${token}` },
-    body: { records: demoRecords(context.priceBook) },
+    body: { records: demoRecords(server.context.priceBook) },
   });
+  await storeDemoCovers(server, token);
 }
 
 /** Makes the test login and its demo projects, on the first run only. */

@@ -30,7 +30,10 @@ export function setUpServer(options: Partial<ServerOptions> = {}) {
       ...options,
     });
   });
-  beforeEach(() => ai.reset());
+  beforeEach(() => {
+    ai.reset();
+    outbox.reset();
+  });
   afterAll(async () => {
     await running.stop();
     await dropDatabase(databaseUrl);

@@ -1,9 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { sqlStateOf } from '../database/openDatabase';
 import { ApiError } from './ApiError';
+
+const NUL_IN_TEXT = '22021';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (sqlStateOf(error) === NUL_IN_TEXT) {
+    return new ApiError('invalid_request', 'A value holds a NUL character.');
   }
   if (error.statusCode === 413) {
     return new ApiError('too_large', error.message);
