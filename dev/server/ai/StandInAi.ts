@@ -1,26 +1,21 @@
 import type { AiClient, AiTask } from '../../../server/src/shared/ai/AiClient';
-import { ApiError } from '../../../server/src/shared/http/ApiError';
 import { answerCertificate, answerCertificateSummary } from './certificate';
 import { answerChat } from './chat';
 import { paintRoom } from './paintRoom';
+import { answerDescribe, answerPlans } from './plans';
 
-const ANSWERS: Partial<Record<AiTask['name'], (task: AiTask) => unknown>> = {
+const ANSWERS: Record<AiTask['name'], (task: AiTask) => unknown> = {
   chat: answerChat,
   certificate: answerCertificate,
   certificateSummary: answerCertificateSummary,
+  plans: answerPlans,
+  describe: answerDescribe,
 };
 
 /** Canned answers in place of a model, so that the app can be tried without one. */
 export class StandInAi implements AiClient {
   async answer(task: AiTask): Promise<unknown> {
-    const answer = ANSWERS[task.name];
-    if (!answer) {
-      throw new ApiError(
-        'ai_unavailable',
-        'The stand-in has no answer to this task.',
-      );
-    }
-    return answer(task);
+    return ANSWERS[task.name](task);
   }
 
   editImage = paintRoom;
