@@ -15,7 +15,7 @@ const START = String.raw`(?<![\p{L}\d.,'’"/])`;
 const METRIC = String.raw`${START}(?<whole>\d{1,4})(?: ?[.,] ?(?<decimals>\d{1,3}))?`;
 const IMPERIAL = String.raw`${START}(?<whole>\d{1,2},\d{3}|\d{1,5})(?:[.,](?<decimals>\d{1,2}))?`;
 /** The ², and what OCR makes of it. */
-const SQUARED = String.raw`(?: ?\^?2(?!\d)| ?[?*"”°]|['’7zè](?![\p{L}\d]))`;
+const SQUARED = String.raw`(?: ?\^?2(?!\d)| ?[?*"”°]|['’7zè#](?![\p{L}\d]))`;
 
 /** In order of trust: a label in both systems is taken in metres. */
 const SPELLINGS = [
@@ -23,7 +23,7 @@ const SPELLINGS = [
     source: String.raw`${START}(?<whole>\d{1,3}) ?m[2?*"”°] ?(?<decimals>\d{2})(?![\d.,]| ?(?:m|sq|sf|ft))`,
   },
   {
-    source: String.raw`${METRIC} ?(?:m${SQUARED}|sq\.? ?m|m[eè]tres? carr[eé]s?|square met(?:re|er)s?)`,
+    source: String.raw`${METRIC} ?(?:m${SQUARED}|n[?°*](?! ?\d)|sq\.? ?m|m[eè]tres? carr[eé]s?|square met(?:re|er)s?)`,
   },
   {
     source: String.raw`${IMPERIAL} ?(?:s[qgay](?:uare)?[.,]? ?(?:feet|[ft]t?)|s\.?f\b|(?:ft|pi)${SQUARED})`,

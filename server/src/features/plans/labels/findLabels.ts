@@ -15,7 +15,8 @@ import { findTableRows } from './tables';
 export interface Label {
   name?: string;
   area?: PrintedArea;
-  hasDoubtfulDigit?: boolean;
+  /** The line that prints the area. */
+  areaLine?: TextLine;
   box: Box;
   textHeight: number;
   /** A table lists again the rooms that the drawing shows. */
@@ -24,14 +25,15 @@ export interface Label {
 
 /** In heights of the text. */
 const WIDEST_LINE_GAP = 1.4;
+/** A boxed room number, which OCR passes over, often stands above the area. */
+const WIDEST_GAP_ABOVE_AREA = 2.8;
 const SHORTEST_LIST = 3;
 
-function isUnder(line: TextLine, above: TextLine): boolean {
+function isUnder(line: TextLine, above: TextLine, widestGap: number): boolean {
   const shared = overlapOf(line, above);
-  const height = Math.min(heightOf(line), heightOf(above));
   return (
     widthOf(shared) > Math.min(widthOf(line), widthOf(above)) / 2 &&
-    -heightOf(shared) < height * WIDEST_LINE_GAP
+    -heightOf(shared) < Math.min(heightOf(line), heightOf(above)) * widestGap
   );
 }
 
@@ -39,8 +41,12 @@ function isUnder(line: TextLine, above: TextLine): boolean {
 function stacksOf(lines: TextLine[]): TextLine[][] {
   const stacks: TextLine[][] = [];
   for (const line of lines) {
+    const widestGap =
+      findArea(line.text)?.before === ''
+        ? WIDEST_GAP_ABOVE_AREA
+        : WIDEST_LINE_GAP;
     const host = stacks.findLast(stack =>
-      stack.slice(-1).some(last => isUnder(line, last)),
+      stack.slice(-1).some(last => isUnder(line, last, widestGap)),
     );
     if (host) {
       host.push(line);
@@ -86,7 +92,7 @@ function labelsOf(stack: TextLine[]): Label[] {
       labels.push({
         name,
         area,
-        hasDoubtfulDigit: line.hasDoubtfulDigit,
+        areaLine: line,
         ...placeOf([...above, line]),
       });
       above = [];

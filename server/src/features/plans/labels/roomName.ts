@@ -10,6 +10,7 @@ const AREA_CAPTION =
 const LOOSE_ENDS = /^[^\p{L}]+|[^\p{L}\d)/]+$/gu;
 const MISREAD_WC = /^w[cew]{1,2}$/i;
 const TOO_VAGUE = /^(ch|pl|deg|rang|sam|sas|pi[eè]ces?)$/i;
+const CONTACT_DETAILS = /[:@]|\d{4}|\d \d/;
 const PLAIN_WORDS =
   /^\p{Lu}[\p{L}'’]{2,}(?:[ /-]+[\p{L}'’]+){0,3}(?: \d{1,3})?$/u;
 
@@ -63,6 +64,7 @@ export function nameAlone(lines: string[]): string | undefined {
   return name &&
     !isFitting(name) &&
     !TOO_VAGUE.test(name) &&
+    !CONTACT_DETAILS.test(name) &&
     !lines.some(isTotal)
     ? name
     : undefined;

@@ -38,11 +38,11 @@ const QUALIFIERS = anyOf(
 
 /** What has an area on a plan without being a room. */
 const TOTALS = anyOf(
-  'total|totale|habitable|carrez|shab|shon|shob|sdp|utile|emprise|plancher|annexe|terrain|parcelle|lot|logement|appartement|appt|maison|villa|studio|duplex|[tf][1-7]|type|\\d ?piece|rdc|rez|niveau|sous.sol|toiture|facade|echelle|gross|net|approx|approximate|internal|overall|floor area|(?:ground|first|second|upper|lower|main|top|1st|2nd) floor|level|apartment|flat|house|unit|plot|site|roof|scale',
+  'total|totale|habitable|carrez|shab|shon|shob|sdp|utile|emprise|plancher|annexe|terrain|parcelle|lot|logement|appartement|appt|maison|villa|studio|duplex|[tf][1-7]|type|\\d ?piece|rdc|rez|niveau|sous.sol|toiture|facade|echelle|gross|net|approx|approximate|internal|overall|floor area|living area(?= ?[:=])|(?:ground|first|second|upper|lower|main|top|1st|2nd) floor|level|apartment|flat|house|unit|plot|site|roof|scale',
 );
 
 const FITTINGS = anyOf(
-  'carrelage|parquet|moquette|faience|peinture|beton|stratifie|pvc|lino|sol|mur|plafond|cloison|vitrage|baie|fenetre|porte|meuble|ilot|table|lit|armoire|evier|hotte|vers|acces|etage|hsp|surface|tile|carpet|wood|oak|vinyl|laminate|concrete|floor|flooring|wall|ceiling|glazing|window|door|island|sink|cabinet|tub|rug|desk|chair|fan|below|above|to|detail|elevation|section|coupe',
+  'carrelage|parquet|moquette|faience|peinture|beton|stratifie|pvc|lino|sol|mur|plafond|cloison|vitrage|baie|fenetre|porte|meuble|ilot|table|lit|armoire|evier|hotte|vers|acces|etage|hsp|surface|tile|carpet|wood|oak|vinyl|laminate|concrete|floor|flooring|wall|ceiling|glazing|window|door|island|sink|cabinet|tub|rug|desk|chair|fan|below|above|to|detail|elevation|section|coupe|rue|avenue|chemin|allee|residence|street|road|lane|etude',
 );
 
 function has(pattern: RegExp, text: string): boolean {
@@ -61,7 +61,7 @@ export function isTotal(text: string): boolean {
   return has(TOTALS, text);
 }
 
-/** Furniture, a finish or a drawing's caption, which may well mention a room. */
+/** Furniture, a finish, a caption or an address, which may well mention a room. */
 export function isFitting(text: string): boolean {
   return has(FITTINGS, text);
 }

@@ -1,5 +1,10 @@
 import sharp, { type Sharp } from 'sharp';
-import { toSharp, type Pixels } from '../../../shared/documents/Sheet';
+import {
+  openPicture,
+  toSharp,
+  type Pixels,
+  type Sheet,
+} from '../../../shared/documents/Sheet';
 
 /** For each pixel, row after row, from 0 for bare paper to 255. */
 export interface Ink {
@@ -11,7 +16,7 @@ export interface Ink {
 const PAPER_SIDE_PIXELS = 300;
 const PAPER_MEDIAN_PIXELS = 11;
 
-export function greyPicture({ data, width, height }: Pixels): Sharp {
+function greyPicture({ data, width, height }: Pixels): Sharp {
   return sharp(data, { raw: { width, height, channels: 1 } }).toColourspace(
     'b-w',
   );
@@ -47,4 +52,10 @@ export async function inkOf(pixels: Pixels): Promise<Ink> {
     data[pixel] = Math.abs((greys[pixel] ?? 0) - (paper[pixel] ?? 0));
   }
   return { data, width, height };
+}
+
+export async function toSheet(ink: Ink): Promise<Sheet> {
+  return openPicture(
+    await greyPicture(ink).negate().png({ compressionLevel: 0 }).toBuffer(),
+  );
 }

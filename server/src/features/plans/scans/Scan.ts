@@ -9,10 +9,12 @@ import {
 import { findRows } from './findRows';
 import { readRows } from './readRows';
 
-/** Wiping the walls also wipes the letters that they cross, so each view reads what the other cannot. */
 export interface Views {
-  lettering: Sheet;
   original: Sheet;
+  /** Dark on white, whatever the colours. */
+  ink: Sheet;
+  /** The ink without the walls, and so without a part of each letter that a wall crosses. */
+  lettering: Sheet;
 }
 
 /** In heights of the text. Plans are often lettered with wider spaces than prose. */
@@ -47,11 +49,15 @@ export class Scan {
 
   /** The same scan, a quarter turn clockwise. */
   turned(): Scan {
-    const { lettering, original } = this.views;
+    const { original, ink, lettering } = this.views;
     const height = heightOf(this.box);
     return new Scan(
       this.ocr,
-      { lettering: lettering.turned(90), original: original.turned(90) },
+      {
+        original: original.turned(90),
+        ink: ink.turned(90),
+        lettering: lettering.turned(90),
+      },
       this.marks.map(({ left, top, right, bottom }) => ({
         left: height - bottom,
         top: left,

@@ -1,27 +1,9 @@
 import { groupBy, TYPICAL_AREAS_M2 } from '@aplomb/core';
-import {
-  heightOf,
-  overlapOf,
-  widthOf,
-  withMargin,
-  type Box,
-} from '../../../shared/documents/Box';
-import { longerSideOf } from '../../../shared/documents/Sheet';
 import type { PrintedArea } from '../labels/areas';
-import { findLabels, type Label } from '../labels/findLabels';
+import type { Label } from '../labels/findLabels';
 import { roomTypeOf, strangeWords } from '../labels/roomWords';
-import { asOneLine } from './readRows';
+import { CLOSE_UPS, readCloseUp } from './closeUps';
 import type { Scan } from './Scan';
-
-/** OCR makes other mistakes at each size, so readings that agree are seldom wrong. */
-const CLOSE_UPS = [
-  { view: 'original', textPixels: 36, stretch: 1.25, isWide: true },
-  { view: 'original', textPixels: 56, stretch: 1, isWide: false },
-  { view: 'lettering', textPixels: 48, stretch: 1, isWide: true },
-  { view: 'original', textPixels: 26, stretch: 1.5, isWide: true },
-  { view: 'original', textPixels: 42, stretch: 1.1, isWide: false },
-  { view: 'lettering', textPixels: 30, stretch: 1.4, isWide: false },
-] as const;
 
 /** An area needs two readings, of which OCR is sure of one, and more if any disagree. */
 const VOTES = { sure: 3, doubtful: 1, lead: 4 };
@@ -29,42 +11,6 @@ const VOTES = { sure: 3, doubtful: 1, lead: 4 };
 const READINGS_OF_A_NAME = 3;
 /** A lost decimal point makes a room ten or a hundred times too large. */
 const MOST_TIMES_TYPICAL = 6;
-
-function sharedSurface(first: Box, second: Box): number {
-  const shared = overlapOf(first, second);
-  return Math.max(0, widthOf(shared)) * Math.max(0, heightOf(shared));
-}
-
-/** The label, with room for whichever of its name and area is still missing if `isWide`. */
-function regionAround(
-  { box, textHeight, name, area, isInTable }: Label,
-  isWide: boolean,
-): Box {
-  const tight = withMargin(box, textHeight / 5);
-  if (!isWide || isInTable || (name && area)) {
-    return tight;
-  }
-  const wide = withMargin(box, textHeight * 2);
-  return name ? { ...wide, top: tight.top } : { ...wide, bottom: tight.bottom };
-}
-
-async function readCloseUp(
-  scan: Scan,
-  label: Label,
-  { view, textPixels, stretch, isWide }: (typeof CLOSE_UPS)[number],
-): Promise<Label | undefined> {
-  const { box, textHeight, isInTable } = label;
-  const region = overlapOf(scan.box, regionAround(label, isWide));
-  const sidePixels = (longerSideOf(region) * textPixels) / textHeight;
-  const lines = await scan.readRegion(view, region, {
-    layout: 'rows',
-    stretch,
-    sidePixels,
-  });
-  return findLabels(isInTable ? [asOneLine(lines, box)] : lines)
-    .filter(found => sharedSurface(found.box, box) > 0)
-    .sort((a, b) => sharedSurface(b.box, box) - sharedSurface(a.box, box))[0];
-}
 
 /** A speck can pass for a short word, so a name needs an area or a second reading to vouch for it. */
 function agreedName(readings: Label[]): string | undefined {
@@ -84,10 +30,13 @@ function agreedName(readings: Label[]): string | undefined {
     .sort((a, b) => strangeWords(a).length - strangeWords(b).length)[0];
 }
 
+function isSure({ areaLine }: Label): boolean {
+  return !areaLine?.hasDoubtfulDigit;
+}
+
 function votesOf(readings: Label[]): number {
   return readings.reduce(
-    (votes, { hasDoubtfulDigit }) =>
-      votes + (hasDoubtfulDigit ? VOTES.doubtful : VOTES.sure),
+    (votes, reading) => votes + (isSure(reading) ? VOTES.sure : VOTES.doubtful),
     0,
   );
 }
@@ -102,8 +51,7 @@ function agreedArea(readings: Label[], name = ''): PrintedArea | undefined {
     ...groupBy(plausible, ({ area }) => area?.areaM2).values(),
   ].sort((a, b) => votesOf(b) - votesOf(a));
   const isAgreed =
-    votesOf(leader) - votesOf(rival) >= VOTES.lead &&
-    leader.some(reading => !reading.hasDoubtfulDigit);
+    votesOf(leader) - votesOf(rival) >= VOTES.lead && leader.some(isSure);
   return isAgreed
     ? leader.find(({ area }) => area?.isSurelyArea)?.area
     : undefined;
@@ -118,11 +66,7 @@ export async function checkLabel(scan: Scan, label: Label): Promise<Label> {
   for (const closeUp of CLOSE_UPS) {
     const reading = await readCloseUp(scan, fullest(), closeUp);
     if (reading) {
-      readings.push({
-        ...reading,
-        isInTable: label.isInTable,
-        textHeight: label.textHeight,
-      });
+      readings.push(reading);
     }
     const name = agreedName(readings);
     checked = { ...fullest(), name, area: agreedArea(readings, name) };

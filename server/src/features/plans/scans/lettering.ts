@@ -1,6 +1,6 @@
 import { heightOf, widthOf, type Box } from '../../../shared/documents/Box';
-import { openPicture, type Sheet } from '../../../shared/documents/Sheet';
-import { greyPicture, inkOf, type Ink } from './Ink';
+import type { Sheet } from '../../../shared/documents/Sheet';
+import { inkOf, toSheet, type Ink } from './Ink';
 
 /** Pixels of ink that touch each other. */
 interface Mark {
@@ -104,16 +104,13 @@ function onlyLetters(
 export async function letteringOf(
   sheet: Sheet,
   sidePixels: number,
-): Promise<{ lettering: Sheet; marks: Box[] }> {
+): Promise<{ ink: Sheet; lettering: Sheet; marks: Box[] }> {
   const tallest = sidePixels * TALLEST_LETTER;
   const ink = await inkOf(await sheet.draw(sheet.box, sidePixels));
   const { letters, marks } = onlyLetters(
     withoutStraightStrokes(ink, tallest),
     tallest,
   );
-  const picture = await greyPicture(letters)
-    .negate()
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  return { lettering: await openPicture(picture), marks };
+
+  return { ink: await toSheet(ink), lettering: await toSheet(letters), marks };
 }

@@ -54,8 +54,8 @@ export async function readScan(
   ocr: Ocr,
   deadline: number,
 ): Promise<PlanRoom[]> {
-  const { lettering, marks } = await letteringOf(original, SIDE_PIXELS);
-  const scan = new Scan(ocr, { lettering, original }, marks);
+  const { marks, ...views } = await letteringOf(original, SIDE_PIXELS);
+  const scan = new Scan(ocr, { ...views, original }, marks);
   return mergeSheets([
     await readEitherWayUp(scan, deadline),
     await readEitherWayUp(scan.turned(), deadline),
