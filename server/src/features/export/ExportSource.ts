@@ -1,5 +1,10 @@
 import type { EstimateParts, ExportRequest, Project, User } from '@aplomb/core';
 
+export interface PrintedCover {
+  dataUrl: string;
+  isRendering: boolean;
+}
+
 export interface PrintedRendering {
   dataUrl: string;
   prompt: string;
@@ -12,6 +17,6 @@ export interface ExportSource {
   author: Pick<User, 'displayName' | 'company'>;
   project: Project;
   parts: EstimateParts;
-  coverDataUrl?: string;
+  cover?: PrintedCover;
   renderings: PrintedRendering[];
 }

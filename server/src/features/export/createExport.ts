@@ -13,6 +13,7 @@ import { removeFiles, saveFile } from '../files';
 import { exportFileName } from './exportFileName';
 import type { ExportSource } from './ExportSource';
 import { loadSource } from './loadSource';
+import { refuseOverlongPdf } from './refuseOverlongPdf';
 
 const WRITE_EXPORT = new URL('./writeExport.ts', import.meta.url);
 
@@ -48,6 +49,7 @@ export async function createExport(
   // Listed first, so that an export which finishes while this one runs keeps its file.
   const earlierKeys = await listKeysOfKind(context.db, user.id, request);
   const source = await loadSource(context, user, request);
+  refuseOverlongPdf(source);
   const key = keyPrefix(request) + randomUUID();
   await saveFile(context, {
     ownerId: user.id,

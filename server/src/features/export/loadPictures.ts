@@ -1,10 +1,13 @@
 import { PICTURE_MIME_TYPES, type Project } from '@aplomb/core';
+import { and, eq, sql } from 'drizzle-orm';
 import sharp, { type ResizeOptions } from 'sharp';
+import type { Queryable } from '../../shared/database/openDatabase';
+import { records } from '../../shared/database/schema';
 import { ApiError } from '../../shared/http/ApiError';
 import type { ServerContext } from '../../shared/ServerContext';
 import { readFileBytes, requireFile } from '../files';
 import { listRecords } from '../records';
-import type { PrintedRendering } from './ExportSource';
+import type { PrintedCover, PrintedRendering } from './ExportSource';
 
 // Some 200 dots an inch across the page: sharp in print, and light enough to send by mail.
 const COVER_SIZE: ResizeOptions = { width: 1400, height: 540, fit: 'cover' };
@@ -38,14 +41,46 @@ async function loadPicture(
   }
 }
 
+/** Deleted versions count too, since one may live on as the cover. */
+async function isRenderingImage(
+  db: Queryable,
+  ownerId: string,
+  projectId: string,
+  key: string,
+): Promise<boolean> {
+  const count = await db.$count(
+    records,
+    and(
+      eq(records.ownerId, ownerId),
+      eq(records.projectId, projectId),
+      eq(records.type, 'rendering'),
+      eq(sql`${records.body}->>'imageKey'`, key),
+    ),
+  );
+  return count > 0;
+}
+
 export async function loadCover(
   context: ServerContext,
   ownerId: string,
-  { coverPhotoKey }: Project,
-): Promise<string | undefined> {
-  return coverPhotoKey
-    ? loadPicture(context, ownerId, coverPhotoKey, COVER_SIZE)
-    : undefined;
+  { id, coverPhotoKey }: Project,
+): Promise<PrintedCover | undefined> {
+  if (!coverPhotoKey) {
+    return undefined;
+  }
+  const dataUrl = await loadPicture(
+    context,
+    ownerId,
+    coverPhotoKey,
+    COVER_SIZE,
+  );
+  const isRendering = await isRenderingImage(
+    context.db,
+    ownerId,
+    id,
+    coverPhotoKey,
+  );
+  return dataUrl ? { dataUrl, isRendering } : undefined;
 }
 
 /** The renderings that were saved to the project, oldest first. */

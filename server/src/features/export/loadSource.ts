@@ -20,7 +20,7 @@ export async function loadSource(
     author: user,
     project,
     parts: await loadEstimateParts(context.db, user.id, project.id),
-    coverDataUrl: hasPictures(request)
+    cover: hasPictures(request)
       ? await loadCover(context, user.id, project)
       : undefined,
     renderings: hasPictures(request)

@@ -15,3 +15,11 @@ export function onOneLine(text: string): string {
 export function joinWithDots(parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Up to 1,000 characters: all that is left, or else whole sentences, or else whole words, or else any. */
+const ROWFUL = /\S(?:.{0,999}$|.{0,998}[.!?](?=\s)|.{0,999}(?=\s)|.{999})/gsu;
+
+/** A table row must fit on a page, or within Excel's tallest row, so a long text goes on in the rows below. */
+export function splitForRows(text: string): string[] {
+  return text.match(ROWFUL) ?? [];
+}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorNotice, Text } from '../../../shared/ui';
+import { hasErrorCode } from '../../../shared/application/AppError';
+import { ErrorNotice, Notice, Text } from '../../../shared/ui';
 import { EXPORT_STEPS } from '../application/ShareExportUseCase';
 import type { Exporter } from '../hooks/useExporter';
 
@@ -13,6 +14,9 @@ export function ExportStatus({
 }): ReactElement {
   const { t } = useTranslation();
   const { running, error, retry } = exporter;
+  if (hasErrorCode(error, 'limit_reached')) {
+    return <Notice message={t('export.tooLongForPdf')} />;
+  }
   if (!running) {
     return <ErrorNotice error={error} onRetry={retry} />;
   }

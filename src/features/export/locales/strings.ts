@@ -5,8 +5,8 @@ const en = {
   forContractors: 'For contractors',
   formats: { pdf: 'PDF', xlsx: 'Excel' },
   formatDetails: {
-    pdf: 'Ready to print or send, with your pictures',
-    xlsx: 'A sheet for each zone, with live totals',
+    pdf: 'Ready to print or send',
+    xlsx: 'By zone, with live totals',
   },
   steps: {
     sending: 'Sending your latest edits…',
@@ -14,9 +14,11 @@ const en = {
     sharing: 'Downloading to share…',
   },
   needsConnection: 'The server builds the files. Reconnect to export.',
+  tooLongForPdf:
+    'This project has too much text for a PDF. Export it to Excel.',
   bid: {
     title: 'Bid sheet',
-    detail: 'The work by trade, without your prices',
+    detail: 'By trade, without your prices',
     explanation:
       'Contractors get the same descriptions and quantities, and none of your prices. In Excel, their offer adds up as they fill it in.',
     format: 'Format',
@@ -39,8 +41,8 @@ const fr: typeof en = {
   forContractors: 'Pour les entreprises',
   formats: { pdf: 'PDF', xlsx: 'Excel' },
   formatDetails: {
-    pdf: 'À imprimer ou à envoyer, avec vos images',
-    xlsx: 'Une feuille par zone, avec ses formules',
+    pdf: 'À imprimer ou à envoyer',
+    xlsx: 'Par zone, avec ses formules',
   },
   steps: {
     sending: 'Envoi de vos modifications…',
@@ -49,9 +51,11 @@ const fr: typeof en = {
   },
   needsConnection:
     'Les fichiers sont créés par le serveur. Reconnectez-vous pour exporter.',
+  tooLongForPdf:
+    'Ce projet contient trop de texte pour un PDF. Exportez-le vers Excel.',
   bid: {
     title: 'Demande de prix',
-    detail: 'Les travaux par métier, sans vos prix',
+    detail: 'Par métier, sans vos prix',
     explanation:
       'Les entreprises reçoivent les mêmes descriptions et quantités, sans aucun de vos prix. Dans Excel, leur offre se calcule à la saisie.',
     format: 'Format',

@@ -1,4 +1,5 @@
-import type { Content } from 'pdfmake';
+import type { Content, TableCell } from 'pdfmake';
+import type { ContentStack, ContentText } from 'pdfmake/interfaces';
 import { COLOURS } from '../colours';
 import type { Report } from '../report/Report';
 import { joinWithDots } from '../text';
@@ -97,4 +98,15 @@ export function blankBox(width: number, height = 18): Content {
       },
     ],
   };
+}
+
+/** One cell over several columns. pdfmake wants an empty cell for each one that it covers. */
+export function across(
+  colSpan: number,
+  cell: ContentText | ContentStack,
+): TableCell[] {
+  return [
+    { ...cell, colSpan },
+    ...Array.from({ length: colSpan - 1 }, () => ({})),
+  ];
 }

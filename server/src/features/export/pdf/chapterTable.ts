@@ -1,34 +1,24 @@
-import type { RichBlock } from '@aplomb/core';
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
-import type { ContentStack, ContentText } from 'pdfmake/interfaces';
 import { COLOURS } from '../colours';
-import type { Chapter, Report, ReportLine, Section } from '../report/Report';
+import type { Chapter, Report } from '../report/Report';
 import { amountText } from './amountText';
-import { blankBox } from './blocks';
-import { FIGURE, HEADING, RULED, SMALL } from './styles';
+import { across } from './blocks';
+import { COLUMN_WIDTHS, sectionRows, type ChapterRow } from './sectionRows';
+import { FIGURE, HEADING, SMALL } from './styles';
 
-const PRICE_WIDTH = 58;
-const TOTAL_WIDTH = 68;
-/** With their padding these fill the page. The first has no width, and only ties rows together. */
-const WIDTHS = [0, 30, 207, 41, 55, PRICE_WIDTH, TOTAL_WIDTH];
-const HEADER_ROWS = 2;
-
-const LAYOUT: CustomTableLayout = {
-  ...RULED,
-  hLineColor: index => (index === 1 ? COLOURS.primary : COLOURS.border),
-  paddingLeft: column => (column === 0 ? 0 : 4),
-  paddingRight: column => (column === 0 ? 0 : 4),
-};
-
-/** One cell over several columns. pdfmake wants an empty cell for each one that it covers. */
-function across(
-  colSpan: number,
-  cell: ContentText | ContentStack,
-): TableCell[] {
-  return [
-    { ...cell, colSpan },
-    ...Array.from({ length: colSpan - 1 }, () => ({})),
-  ];
+function layoutOf(rows: ChapterRow[]): CustomTableLayout {
+  const isJoinedAbove = (row: number): boolean =>
+    rows[row]?.isContinuation ?? false;
+  const sidePadding = (column: number): number => (column === 0 ? 0 : 4);
+  return {
+    hLineWidth: row => (row === 0 || isJoinedAbove(row) ? 0 : 0.5),
+    hLineColor: row => (row === 1 ? COLOURS.primary : COLOURS.border),
+    vLineWidth: () => 0,
+    paddingTop: row => (isJoinedAbove(row) ? 0 : 5),
+    paddingBottom: row => (isJoinedAbove(row + 1) ? 0 : 4),
+    paddingLeft: sidePadding,
+    paddingRight: sidePadding,
+  };
 }
 
 function headerRows(chapter: Chapter, report: Report): TableCell[][] {
@@ -59,92 +49,22 @@ function headerRows(chapter: Chapter, report: Report): TableCell[][] {
   ];
 }
 
-function richBlock({ kind, spans }: RichBlock): Content {
-  const text = spans.map(span => ({
-    text: span.text,
-    bold: span.isBold || kind === 'heading',
-  }));
-  return kind === 'bullet'
-    ? { ul: [{ text }], markerColor: COLOURS.primary, marginBottom: 2 }
-    : { text, marginTop: kind === 'heading' ? 3 : 0, marginBottom: 3 };
-}
-
-function workCell(line: ReportLine): TableCell {
-  const details = [
-    { ...SMALL, text: line.description },
-    {
-      ...SMALL,
-      text: line.brand ?? '',
-      color: COLOURS.text,
-    },
-    { ...SMALL, text: line.price?.caution ?? '', color: COLOURS.warning },
-  ];
-  return [
-    { text: line.label, bold: true },
-    ...details.filter(detail => detail.text),
-  ];
-}
-
-function priceCells({ price, unit }: ReportLine, report: Report): TableCell[] {
-  if (report.kind === 'bid') {
-    return [blankBox(PRICE_WIDTH), blankBox(TOTAL_WIDTH)];
-  }
-  const total = { ...FIGURE, text: amountText(price?.total, report) };
-  return price
-    ? [{ ...FIGURE, text: report.format.unitPrice(price.perUnit, unit) }, total]
-    : ['', { ...total, color: COLOURS.warning }];
-}
-
-function lineRow(line: ReportLine, report: Report): TableCell[] {
-  return [
-    '',
-    { ...SMALL, text: line.reference, noWrap: true, marginTop: 1 },
-    workCell(line),
-    { text: line.quality },
-    { ...FIGURE, text: report.format.quantity(line.quantity, line.unit) },
-    ...priceCells(line, report),
-  ];
-}
-
-function sectionRows(section: Section, report: Report): TableCell[][] {
-  const band = { bold: true, fillColor: COLOURS.band };
-  const heading: TableCell[] = [
-    // Rows that share a cell stay on one page, so a heading is never left alone at the foot.
-    { text: '', rowSpan: 2 },
-    { ...band, text: section.reference },
-    ...across(3, { ...band, text: section.name }),
-    ...across(2, {
-      ...band,
-      ...FIGURE,
-      text: amountText(section.subtotal, report),
-    }),
-  ];
-  const description: TableCell[] = [
-    '',
-    '',
-    ...across(5, { stack: section.description.map(richBlock), fontSize: 8.5 }),
-  ];
-  return [
-    heading,
-    ...(section.description.length > 0 ? [description] : []),
-    ...section.lines.map(line => lineRow(line, report)),
-  ];
-}
-
 /** A zone or a trade. Its name and the column headings come again on each page that it runs to. */
 export function chapterTable(chapter: Chapter, report: Report): Content {
+  const header = headerRows(chapter, report).map(cells => ({ cells }));
+  const rows = [
+    ...header,
+    ...chapter.sections.flatMap(section => sectionRows(section, report)),
+  ];
   return {
     marginTop: 18,
-    layout: LAYOUT,
+    layout: layoutOf(rows),
     table: {
-      widths: [...WIDTHS],
-      headerRows: HEADER_ROWS,
+      widths: [...COLUMN_WIDTHS],
+      headerRows: header.length,
       keepWithHeaderRows: 2,
       dontBreakRows: true,
-      body: [
-        ...headerRows(chapter, report),
-        ...chapter.sections.flatMap(section => sectionRows(section, report)),
-      ],
+      body: rows.map(row => row.cells),
     },
   };
 }

@@ -5,8 +5,8 @@ import type { Chapter, EstimateReport } from '../report/Report';
 import { amountText } from './amountText';
 import { headed, notesBlock, panel, titleBlock } from './blocks';
 import { chapterTable } from './chapterTable';
-import { renderingPages } from './renderingPages';
-import { CONTENT_WIDTH, FIGURE, HEADING, RULED, SMALL } from './styles';
+import { coverPicture, renderingPages } from './pictures';
+import { FIGURE, HEADING, RULED, SMALL } from './styles';
 import { workingsTable } from './workingsTable';
 
 const BAR_WIDTH = 100;
@@ -160,17 +160,16 @@ function figures(report: EstimateReport): Content {
     totalsBlock(report),
     {
       // With its photo, the summary makes a full first page.
-      pageBreak: report.coverDataUrl ? 'before' : undefined,
+      pageBreak: report.cover ? 'before' : undefined,
       stack: chapters.map(chapter => chapterTable(chapter, report)),
     },
   ];
 }
 
 export function estimatePages(report: EstimateReport): Content {
-  const { coverDataUrl } = report;
   return [
     titleBlock(report),
-    coverDataUrl ? { image: coverDataUrl, width: CONTENT_WIDTH } : [],
+    coverPicture(report),
     headline(report),
     figures(report),
     { unbreakable: true, stack: [notesBlock(report), disclaimerBlock(report)] },

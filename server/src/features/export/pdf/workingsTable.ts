@@ -1,6 +1,7 @@
 import type { Content, TableCell } from 'pdfmake';
 import { COLOURS } from '../colours';
 import { linesOf, type Report } from '../report/Report';
+import { across } from './blocks';
 import { HEADING, RULED } from './styles';
 
 /** An appendix, which keeps the sums out of the line table. */
@@ -30,11 +31,7 @@ export function workingsTable({ chapters, words }: Report): Content {
       keepWithHeaderRows: 1,
       dontBreakRows: true,
       body: [
-        [
-          { ...HEADING, text: words.workings, colSpan: 3, marginBottom: 3 },
-          {},
-          {},
-        ],
+        across(3, { ...HEADING, text: words.workings, marginBottom: 3 }),
         ...rows,
       ],
     },

@@ -1,5 +1,5 @@
 import type { EstimateTotals, Formatter, RichBlock, Unit } from '@aplomb/core';
-import type { PrintedRendering } from '../ExportSource';
+import type { PrintedCover, PrintedRendering } from '../ExportSource';
 import type { Wording } from './wording';
 
 // What a document says. The PDF and the workbook lay out the same report, so they cannot disagree.
@@ -64,7 +64,7 @@ export interface EstimateReport extends ReportBody {
   /** Says how many items are left to price, if any are. */
   leftToPrice?: string;
   disclaimer: string;
-  coverDataUrl?: string;
+  cover?: PrintedCover;
   renderings: PrintedRendering[];
 }
 

@@ -7,7 +7,7 @@ import { outlineByZone } from './outline';
 import type { EstimateReport } from './Report';
 
 export function composeEstimate(source: ExportSource): EstimateReport {
-  const { project, parts, coverDataUrl, renderings } = source;
+  const { project, parts, cover, renderings } = source;
   const { language } = source.request;
   const heading = composeHeading(source);
   const chapters = composeChapters(outlineByZone(parts, language), heading);
@@ -24,7 +24,7 @@ export function composeEstimate(source: ExportSource): EstimateReport {
         : undefined,
     notes: listAssumptions(heading, chapters, project.site),
     disclaimer: DISCLAIMER[language],
-    coverDataUrl,
+    cover,
     renderings,
   };
 }

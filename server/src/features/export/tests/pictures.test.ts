@@ -44,6 +44,17 @@ describe('the cover photo', () => {
     expect(pdf.pictureCount).toBe(1);
   });
 
+  it('is labelled if it is a rendering, even a deleted one', async () => {
+    const deletedAt = '2026-01-05T10:00:00.000Z';
+
+    const pdf = await pdfWithUpload(key => ({
+      project: { coverPhotoKey: key },
+      records: [aRendering({ imageKey: key, deletedAt })],
+    }));
+
+    expect(pdf.pages[0]).toContain('Illustrative, non-contractual');
+  });
+
   it('is left out until it is uploaded', async () => {
     const pdf = await pdfOf({ project: { coverPhotoKey: randomUUID() } });
 

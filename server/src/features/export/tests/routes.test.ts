@@ -1,5 +1,6 @@
 import { EXPORT_FORMATS, EXPORT_MIME_TYPES } from '@aplomb/core';
 import { describe, expect, it } from 'vitest';
+import { aLine } from '../../../../../test/support/builders';
 import { setUpExports } from './setUpExports';
 
 const { server, author, createProject, post } = setUpExports();
@@ -49,6 +50,19 @@ describe('POST /exports', () => {
     const { body } = await post((await stranger.createProject()).id);
 
     expect(body.code).toBe('unknown_project');
+  });
+
+  it('refuses a PDF with more text than it can lay out, and names the limit', async () => {
+    const records = Array.from({ length: 21 }, () =>
+      aLine({ description: 'word '.repeat(10_000) }),
+    );
+
+    const { body } = await post(await createProject({ records }));
+
+    expect(body).toEqual({
+      code: 'limit_reached',
+      message: expect.stringContaining('1,000,000 characters'),
+    });
   });
 
   it('refuses a format that it does not write', async () => {

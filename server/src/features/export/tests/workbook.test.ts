@@ -54,6 +54,14 @@ describe('sheets', () => {
     expect(recalculatedTotal(book)).toBe(990);
   });
 
+  it('makes a row tall enough for its text', async () => {
+    const book = await workbookOf({
+      records: [aLine({ description: 'One\nTwo\nThree' })],
+    });
+
+    expect(book.sheetXml('General')).toContain('<row r="4" ht="46"');
+  });
+
   it('freezes a zone’s title and column headings', async () => {
     const book = await workbookOf({ records: [aLine()] });
 

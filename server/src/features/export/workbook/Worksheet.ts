@@ -6,6 +6,7 @@ export interface Worksheet {
   /** In characters. */
   widths: number[];
   frozenRows: number;
+  orientation?: 'landscape';
 }
 
 export interface SheetChapter extends Chapter {

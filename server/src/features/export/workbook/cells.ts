@@ -20,6 +20,7 @@ export const HEADER: CellStyle = {
 export const BAND: CellStyle = {
   fontWeight: 'bold',
   backgroundColor: COLOURS.band,
+  alignVertical: 'center',
 };
 export const MUTED: CellStyle = { textColor: COLOURS.muted };
 export const WRAPPED: CellStyle = { wrap: true, alignVertical: 'top' };

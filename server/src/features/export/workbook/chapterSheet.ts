@@ -1,7 +1,7 @@
 import type { RichBlock } from '@aplomb/core';
 import type { Cell, Row } from 'write-excel-file/node';
 import type { Chapter, Report, ReportLine, Section } from '../report/Report';
-import { joinWithDots } from '../text';
+import { joinWithDots, splitForRows } from '../text';
 import {
   across,
   BAND,
@@ -20,7 +20,7 @@ import {
 } from './cells';
 import type { Worksheet } from './Worksheet';
 
-const WIDTHS = [8, 32, 58, 22, 11, 11, 10, 14, 18, 40];
+const WIDTHS = [8, 32, 58, 22, 11, 11, 12, 14, 18, 40];
 const QUANTITY = 'F';
 const UNIT_PRICE = 'H';
 const TOTAL = 'I';
@@ -28,11 +28,6 @@ const HEADER_ROWS = 2;
 
 /** Where a zone's or trade's total stands: in the frozen rows, so that it stays in view. */
 export const CHAPTER_TOTAL_ADDRESS = `${TOTAL}1`;
-
-/** A row cannot grow past some 27 lines, so a long text goes on in the rows below, cut between words. */
-function splitForRows(text: string): string[] {
-  return text.match(/\S(?:.{0,999}(?=\s|$)|.{999})/gsu) ?? [];
-}
 
 function descriptionRow(value: string, style: CellStyle = {}): Row {
   return [null, null, { ...WRAPPED, ...style, value }];
@@ -181,5 +176,6 @@ export function chapterSheet(chapter: Chapter, report: Report): Worksheet {
     rows: [title, columnHeadings(report), ...body],
     widths: WIDTHS,
     frozenRows: HEADER_ROWS,
+    orientation: 'landscape',
   };
 }

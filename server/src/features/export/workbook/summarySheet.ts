@@ -19,13 +19,9 @@ import { bidTotalRows, estimateTotalRows } from './totalRows';
 import type { SheetChapter, Worksheet } from './Worksheet';
 
 const WIDTHS = [46, 14, 24];
-const CHARACTERS_PER_LINE = 84;
-const LINE_HEIGHT = 15;
 
-/** Spreadsheets do not fit a row to a merged cell, so its height is reckoned here. */
 function paragraph(value: string, style: CellStyle = {}): Row {
-  const height = LINE_HEIGHT * Math.ceil(value.length / CHARACTERS_PER_LINE);
-  return across(WIDTHS.length, { ...WRAPPED, ...style, height, value });
+  return across(WIDTHS.length, { ...WRAPPED, ...style, value });
 }
 
 function headingRows(report: Report): Row[] {

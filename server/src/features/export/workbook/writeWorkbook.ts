@@ -5,6 +5,7 @@ import writeExcelFile, {
 } from 'write-excel-file/node';
 import type { Report } from '../report/Report';
 import { chapterSheet } from './chapterSheet';
+import { fitRowToText } from './fitRowToText';
 import { fitToPageWidth } from './fitToPageWidth';
 import { SheetNames } from './SheetNames';
 import { summarySheet } from './summarySheet';
@@ -12,15 +13,15 @@ import type { Worksheet } from './Worksheet';
 
 function toSheet(
   name: string,
-  { rows, widths, frozenRows }: Worksheet,
+  { rows, widths, frozenRows, orientation }: Worksheet,
 ): Sheet<FileContent> {
   return {
     sheet: name,
-    data: rows,
+    data: rows.map(row => fitRowToText(row, widths)),
     columns: widths.map(width => ({ width })),
     stickyRowsCount: frozenRows,
     showGridLines: false,
-    orientation: 'landscape',
+    orientation,
   };
 }
 

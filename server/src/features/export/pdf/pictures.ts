@@ -26,6 +26,16 @@ function illustrativeLabel(language: Language): Content {
   };
 }
 
+export function coverPicture({ cover, format }: EstimateReport): Content {
+  if (!cover) {
+    return [];
+  }
+  return [
+    { image: cover.dataUrl, width: CONTENT_WIDTH },
+    cover.isRendering ? illustrativeLabel(format.language) : [],
+  ];
+}
+
 function figure(
   { dataUrl, prompt }: PrintedRendering,
   language: Language,
