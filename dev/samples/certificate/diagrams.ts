@@ -1,7 +1,7 @@
 import { ENERGY_CLASSES, type EnergyClass } from '@aplomb/core';
-import type { CanvasElement, Content } from 'pdfmake/interfaces';
+import type { Content } from 'pdfmake/interfaces';
 import { textAt } from './drawPdf';
-import { GREY } from './furniture';
+import { GREY, polygon, shapes } from './furniture';
 import type { Home } from './home';
 
 interface Scale {
@@ -46,15 +46,6 @@ const ENLARGEMENT = 1.9;
 
 const SMALL_PRINT = { fontSize: 7, color: GREY };
 const FIGURE = { fontSize: 20, bold: true };
-
-function shapes(...canvas: CanvasElement[]): Content {
-  return { canvas, absolutePosition: { x: 0, y: 0 } };
-}
-
-function polygon(color: string, ...corners: [number, number][]): CanvasElement {
-  const points = corners.map(([x, y]) => ({ x, y }));
-  return { type: 'polyline', closePath: true, color, points };
-}
 
 function topOf(scale: Scale, letter: EnergyClass): number {
   return scale.y + ENERGY_CLASSES.indexOf(letter) * scale.size * PITCH;

@@ -1,8 +1,20 @@
-import type { Content } from 'pdfmake/interfaces';
+import type { CanvasElement, Content } from 'pdfmake/interfaces';
 import { textAt } from './drawPdf';
 
 export const GREY = '#475569';
 const GREEN = '#0f766e';
+
+export function shapes(...canvas: CanvasElement[]): Content {
+  return { canvas, absolutePosition: { x: 0, y: 0 } };
+}
+
+export function polygon(
+  color: string,
+  ...corners: [number, number][]
+): CanvasElement {
+  const points = corners.map(([x, y]) => ({ x, y }));
+  return { type: 'polyline', closePath: true, color, points };
+}
 
 export function panel(
   x: number,
@@ -11,10 +23,7 @@ export function panel(
   h: number,
   color: string,
 ): Content {
-  return {
-    canvas: [{ type: 'rect', x: 0, y: 0, w, h, r: 4, color }],
-    absolutePosition: { x, y },
-  };
+  return shapes({ type: 'rect', x, y, w, h, r: 4, color });
 }
 
 export function sectionTitle(y: number, title: string): Content[] {

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Content } from 'pdfmake/interfaces';
 import type { Sharp } from 'sharp';
 import { drawPdf } from '../../../dev/samples/certificate/drawPdf';
@@ -12,9 +13,10 @@ export async function photograph(
   page: Content[],
   { dpi = 130, edit = (picture: Sharp) => picture } = {},
 ) {
-  const pixels = await withPdf(await drawPdf([page]), ([first]) =>
-    first.draw(first.box, A4_HEIGHT_INCHES * dpi),
-  );
+  const pixels = await withPdf(await drawPdf([page]), ([sheet]) => {
+    assert(sheet);
+    return sheet.draw(sheet.box, A4_HEIGHT_INCHES * dpi);
+  });
   return edit(toSharp(pixels)).jpeg().toBuffer();
 }
 

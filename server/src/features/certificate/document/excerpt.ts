@@ -5,7 +5,7 @@ import type { Bundle } from './Bundle';
 import { findLine } from './lines';
 import { fromLayer, fromScan, type ReadPage } from './Page';
 
-/** These keep a request within a context of 16,000 tokens. */
+/** A self-hosted model's context is small. */
 const MOST_PAGES = 4;
 const MOST_CHARACTERS_A_PAGE = 5_000;
 const IMAGE_SIDE_PIXELS = 1_280;

@@ -2,12 +2,13 @@ import type { WorksPack } from '@aplomb/core';
 import { centreOf, isCentredIn, type Box } from '../../../shared/documents/Box';
 import { longerSideOf } from '../../../shared/documents/Sheet';
 import { findLine, rowFrom, type Line } from '../document/lines';
-import type { ReadPage } from '../document/Page';
+import type { Page, ReadPage } from '../document/Page';
 import { readCaptioned } from '../document/readCaptioned';
 import type { PrintedPack, PrintedWork } from '../Findings';
 import { isCostRange } from '../rules/checks';
 import { FRENCH_NUMBER, toNumber } from '../document/numbers';
-import { descriptionColumn, parseWorks } from './worksTable';
+import { findWorkKind } from '../wording/workKinds';
+import { isInstruction, parseWorks } from './worksTable';
 
 const HEADINGS = [
   { priority: 'essential', caption: /^.{0,9}travaux essentiels/ },
@@ -19,7 +20,7 @@ const COST_RANGE = new RegExp(
   `estime[^\\d]{0,10}${FRENCH_NUMBER}[ €|]*(?:a|et|-)[ |]*${FRENCH_NUMBER}[ |]*€`,
 );
 const COST_REACH = { left: 0.5, top: 0.8, right: 24, bottom: 0.8 };
-/** A table is read again more finely than its page was, time allowing, as if the page had this many pixels. */
+/** A table is read again more finely than its page was, as if the page had this many pixels. */
 const FINE_PAGE_PIXELS = 3_800;
 
 function parseCost(heading: Line, lines: Line[]): WorksPack['cost'] {
@@ -38,22 +39,34 @@ function tableFrom(top: number, { page, lines }: ReadPage): Box {
   return { ...box, top, bottom: end?.top ?? box.bottom };
 }
 
+function countKnown(works: PrintedWork[]): number {
+  return works.filter(work => findWorkKind(work.printed)).length;
+}
+
+/** Either reading may garble a row, so the one that makes more sense is kept. */
+async function recogniseWorks(
+  page: Page,
+  region: Box,
+  firstReading: PrintedWork[],
+): Promise<PrintedWork[]> {
+  const share = longerSideOf(region) / longerSideOf(page.sheet.box);
+  const sidePixels = FINE_PAGE_PIXELS * share;
+  const finer = parseWorks(
+    await page.recognise({ region, sidePixels, layout: 'rows' }),
+  );
+  const works =
+    countKnown(finer) > countKnown(firstReading) ? finer : firstReading;
+  return works.filter(
+    ({ printed }) => isInstruction(printed) || findWorkKind(printed),
+  );
+}
+
 async function readWorks(top: number, read: ReadPage): Promise<PrintedWork[]> {
   const region = tableFrom(top, read);
-  const share = longerSideOf(region) / longerSideOf(read.page.sheet.box);
-  const finer = read.isScanned
-    ? await read.page.recognise({
-        region,
-        sidePixels: FINE_PAGE_PIXELS * share,
-        layout: 'rows',
-        isBlackOnly: true,
-      })
-    : [];
-  const table =
-    finer.length > 0
-      ? finer
-      : read.lines.filter(line => isCentredIn(line, region));
-  return parseWorks(descriptionColumn(table));
+  const works = parseWorks(
+    read.lines.filter(line => isCentredIn(line, region)),
+  );
+  return read.isScanned ? recogniseWorks(read.page, region, works) : works;
 }
 
 export function hasWorksTable({ lines }: ReadPage): boolean {

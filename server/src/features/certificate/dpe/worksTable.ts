@@ -26,7 +26,7 @@ const DEEPEST_INDENT = 3;
 const ROW_GAP = 1;
 
 /** The lines that start where the works do. A row's name, in the column before, would fall mid-sentence. */
-export function descriptionColumn(table: Line[]): Line[] {
+function descriptionColumn(table: Line[]): Line[] {
   const [anchor = findLine(table, /^\W*description/)] = table
     .filter(line => ACTION.test(line.folded))
     .sort((a, b) => widthOf(b) - widthOf(a));
@@ -79,10 +79,14 @@ function isWork(folded: string, isFirstOfRow: boolean): boolean {
   return ACTION.test(folded) || (isFirstOfRow && isStatement);
 }
 
-/** The works in a column of descriptions, without the advice that follows each. */
-export function parseWorks(column: Line[]): PrintedWork[] {
+export function isInstruction(sentence: string): boolean {
+  return ACTION.test(foldText(sentence));
+}
+
+/** The works in a table, without the advice that follows each. */
+export function parseWorks(table: Line[]): PrintedWork[] {
   const works: PrintedWork[] = [];
-  for (const { text, isFirstOfRow } of toSentences(column)) {
+  for (const { text, isFirstOfRow } of toSentences(descriptionColumn(table))) {
     const folded = foldText(text);
     const last = works.at(-1);
     if (NOTE.test(folded)) {

@@ -81,7 +81,7 @@ it('marks a work that falls to the co-ownership', async () => {
 it('lists once a heat pump that serves heating and hot water', async () => {
   const { works } = await packOf([
     ['chauffage', 'Remplacer la chaudière par une pompe à chaleur air/eau.'],
-    ['eau chaude', 'Remplacer le ballon par une pompe à chaleur air/eau.'],
+    ['eau chaude', 'Remplacer le ballon par une pompe à chaleur.'],
   ]);
 
   expect(works).toMatchObject([{ title: 'Install an air-to-water heat pump' }]);

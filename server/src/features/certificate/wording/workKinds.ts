@@ -4,6 +4,18 @@ interface WorkKind extends Translated {
   pattern: RegExp;
 }
 
+const AIR_TO_WATER_HEAT_PUMP: WorkKind = {
+  pattern: /(pompe a chaleur|\bpac) (a\w?r.{0,3}eau|double service)/,
+  en: 'Install an air-to-water heat pump',
+  fr: 'Installer une pompe à chaleur air/eau',
+};
+
+const ANY_HEAT_PUMP: WorkKind = {
+  pattern: /une pompe a chaleur(?! geo)/,
+  en: 'Install a heat pump',
+  fr: 'Installer une pompe à chaleur',
+};
+
 /** The works that French certificates recommend. The first that matches wins, so the particular comes before the general. */
 const WORK_KINDS: WorkKind[] = [
   {
@@ -71,16 +83,8 @@ const WORK_KINDS: WorkKind[] = [
     en: 'Install an air-to-air heat pump',
     fr: 'Installer une pompe à chaleur air/air',
   },
-  {
-    pattern: /(pompe a chaleur|\bpac) (a\w?r.{0,3}eau|double service)/,
-    en: 'Install an air-to-water heat pump',
-    fr: 'Installer une pompe à chaleur air/eau',
-  },
-  {
-    pattern: /une pompe a chaleur(?! geo)/,
-    en: 'Install a heat pump',
-    fr: 'Installer une pompe à chaleur',
-  },
+  AIR_TO_WATER_HEAT_PUMP,
+  ANY_HEAT_PUMP,
   {
     pattern: /une chaudiere (a |au )?gaz a condensation/,
     en: 'Fit a condensing gas boiler',
@@ -156,4 +160,14 @@ const WHAT_IS_REPLACED =
 export function findWorkKind(printed: string): Translated | undefined {
   const fitted = foldText(printed).replace(WHAT_IS_REPLACED, '');
   return WORK_KINDS.find(({ pattern }) => pattern.test(fitted));
+}
+
+/** The kind of each work in a pack. Its hot-water row may name the heating row's heat pump more loosely. */
+export function findWorkKinds(pack: string[]): (Translated | undefined)[] {
+  const kinds = pack.map(findWorkKind);
+  return kinds.includes(AIR_TO_WATER_HEAT_PUMP)
+    ? kinds.map(kind =>
+        kind === ANY_HEAT_PUMP ? AIR_TO_WATER_HEAT_PUMP : kind,
+      )
+    : kinds;
 }
