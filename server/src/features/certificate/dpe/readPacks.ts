@@ -39,8 +39,10 @@ function tableFrom(top: number, { page, lines }: ReadPage): Box {
   return { ...box, top, bottom: end?.top ?? box.bottom };
 }
 
-function countKnown(works: PrintedWork[]): number {
-  return works.filter(work => findWorkKind(work.printed)).length;
+function countUnderstood(works: PrintedWork[]): number {
+  const known = works.filter(work => findWorkKind(work.printed));
+  const notes = works.filter(work => work.isForCoOwnership);
+  return known.length + notes.length;
 }
 
 /** Either reading may garble a row, so the one that makes more sense is kept. */
@@ -55,7 +57,9 @@ async function recogniseWorks(
     await page.recognise({ region, sidePixels, layout: 'rows' }),
   );
   const works =
-    countKnown(finer) > countKnown(firstReading) ? finer : firstReading;
+    countUnderstood(finer) > countUnderstood(firstReading)
+      ? finer
+      : firstReading;
   return works.filter(
     ({ printed }) => isInstruction(printed) || findWorkKind(printed),
   );
