@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { deleteAndPurge } from '../../server/src/features/purge/tests/deleteAndPurge';
 import { aLine } from '../support/builders';
 import { setUpServer } from '../support/server/setUpServer';
-import { HOUR, letTimePass, syncInTurn, twoPhones } from './scene';
+import { HOUR, letTimePass, syncInTurn, twoPhones, YEAR } from './scene';
 
 const server = setUpServer();
 
@@ -44,19 +44,26 @@ describe('Undo against the purge', () => {
     expect(await other.projects()).toEqual([]);
   });
 
-  it('lets a later edit win over a deletion that waited in a closed app', async () => {
-    const { phone, other, project } = await twoPhones(server);
-    await phone.app.bin.put(project.id);
-    await phone.restart();
-    letTimePass(HOUR);
-    await other.change(project, { name: 'Still wanted' });
-    await syncInTurn(other, phone);
+  it.each([
+    ['right', 0],
+    ['a year ahead', YEAR],
+  ])(
+    'lets a later edit beat a deletion that waited in a closed app, its clock %s',
+    async (_name, clockErrorMs) => {
+      const { phone, other, project } = await twoPhones(server);
+      phone.clockErrorMs = clockErrorMs;
+      await phone.app.bin.put(project.id);
+      await phone.restart();
+      letTimePass(HOUR);
+      await other.change(project, { name: 'Still wanted' });
+      await syncInTurn(other, phone);
 
-    await phone.app.bin.empty();
-    await phone.sync();
+      await phone.app.bin.empty();
+      await phone.sync();
 
-    expect(await phone.projects()).toMatchObject([{ name: 'Still wanted' }]);
-  });
+      expect(await phone.projects()).toMatchObject([{ name: 'Still wanted' }]);
+    },
+  );
 });
 
 describe('a purged project', () => {

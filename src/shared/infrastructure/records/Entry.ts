@@ -25,8 +25,15 @@ export interface Entry {
   replacedStamps?: string[];
   /** The code with which the server refused this version, which is then set aside. */
   refusal?: string;
-  /** For a project in the bin: when it went there, and the stamp that its deletion will carry. */
-  binned?: { deviceTime: number; stamp: string };
+  binned?: PendingDeletion;
+}
+
+/** The deletion of a project, while Undo is on offer. */
+interface PendingDeletion {
+  deviceTime: number;
+  stamp: string;
+  /** Another phone's version has arrived since, which the user did not mean to delete. */
+  hasRival?: boolean;
 }
 
 export function afterEdit(

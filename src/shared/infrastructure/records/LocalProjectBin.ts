@@ -16,11 +16,14 @@ function afterUndoWindow({ binned, ...entry }: Entry): Entry {
   if (!binned) {
     return entry;
   }
-  const { stamp, deviceTime } = binned;
+  const { stamp, deviceTime, hasRival } = binned;
   const deleted = { ...entry.record, updatedAt: stamp, deletedAt: stamp };
-  return supersedes(deleted, entry.record)
-    ? afterEdit(entry, deleted, deviceTime)
-    : entry;
+  if (!supersedes(deleted, entry.record)) {
+    return entry;
+  }
+  const edited = afterEdit(entry, deleted, deviceTime);
+  // If the stamp proves to be in the future, restamping must not lift it above the rival's.
+  return hasRival ? { ...edited, replacedStamps: [] } : edited;
 }
 
 /** A project in the bin is only marked, so Undo restores it unchanged and the server never hears of it. */

@@ -29,7 +29,12 @@ function asLocalRecord(record: SyncedRecord): AnyRecord {
 }
 
 function adopt(local: Entry | undefined, standing: SyncedRecord): Entry {
-  return { record: asLocalRecord(standing), binned: local?.binned };
+  const record = asLocalRecord(standing);
+  if (!local?.binned) {
+    return { record };
+  }
+  const hasRival = local.binned.hasRival || supersedes(standing, local.record);
+  return { record, binned: { ...local.binned, hasRival } };
 }
 
 /**
