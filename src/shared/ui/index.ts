@@ -26,6 +26,7 @@ export { InputBox, TextField } from './components/TextField';
 export { errorMessage, SHOWN_INLINE } from './errorMessage';
 export { numberField, optionalTextField } from './forms/fields';
 export { FormField } from './forms/FormField';
+export { FormSheet } from './forms/FormSheet';
 export { LeaveGuard } from './forms/LeaveGuard';
 export { useCheckedForm, type CheckedForm } from './forms/useCheckedForm';
 export { useIsConnected } from './hooks/useConnection';

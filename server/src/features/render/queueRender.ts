@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import {
   isBeingRendered,
   LIMITS,
@@ -27,6 +27,11 @@ async function isIdTaken(
       and(eq(records.ownerId, ownerId), eq(records.id, id)),
     )) > 0
   );
+}
+
+/** Hashed, because the job runner keeps a queue's name after its account is deleted. */
+function queueNameOf(ownerId: string, projectId: string): string {
+  return hash('sha256', `${ownerId}/${projectId}`);
 }
 
 function newRendering(
@@ -98,7 +103,7 @@ export function queueRender(
       'render',
       { ownerId, renderingId: queued.id, language: request.language },
       {
-        queueName: `render:${ownerId}:${projectId}`,
+        queueName: queueNameOf(ownerId, projectId),
         maxAttempts: RENDER_ATTEMPTS,
       },
     );

@@ -6,6 +6,7 @@ import {
   ReconsiderProposalUseCase,
   RejectProposalUseCase,
 } from '../../../features/assistant';
+import { DescribeSiteUseCase } from '../../../features/estimate';
 import { RECORDS, SYNCHRONIZER } from '../../../shared/application/tokens';
 import { ApiClient } from '../../../shared/infrastructure/api/ApiClient';
 import type { Provide } from '../Provide';
@@ -19,6 +20,7 @@ export function provideAssistant(provide: Provide): void {
         get(RECORDS),
         get(SYNCHRONIZER),
         new ChatApi(get(ApiClient)),
+        get(DescribeSiteUseCase),
       ),
   );
   provide(

@@ -3,14 +3,11 @@ import {
   type ChatMessage,
   type ChatTurn,
   type Language,
-  type Site,
 } from '@aplomb/core';
 import { v5 as derivedId } from 'uuid';
-import {
-  ACCOUNT_SCOPE,
-  type RecordRepository,
-} from '../../../shared/application/ports/RecordRepository';
+import type { RecordRepository } from '../../../shared/application/ports/RecordRepository';
 import type { Synchronizer } from '../../../shared/application/ports/Synchronizer';
+import type { DescribeSiteUseCase } from '../../estimate';
 import { inThreadOrder } from '../domain/thread';
 import type { ChatGateway } from './ChatGateway';
 
@@ -24,6 +21,7 @@ export class FetchReplyUseCase {
     private readonly records: RecordRepository,
     private readonly synchronizer: Synchronizer,
     private readonly chat: ChatGateway,
+    private readonly describeSite: DescribeSiteUseCase,
   ) {}
 
   async execute(projectId: string, language: Language): Promise<void> {
@@ -42,7 +40,7 @@ export class FetchReplyUseCase {
       messages: thread.map(toTurn),
     });
     if (site) {
-      await this.rememberSite(projectId, site);
+      await this.describeSite.execute(projectId, site);
     }
     await this.records.edit(projectId, editor => {
       // One question has one reply, however often it is asked.
@@ -56,13 +54,6 @@ export class FetchReplyUseCase {
         },
         id,
       );
-    });
-  }
-
-  private rememberSite(projectId: string, site: Site): Promise<void> {
-    return this.records.edit(ACCOUNT_SCOPE, editor => {
-      const known = editor.find('project', projectId)?.site;
-      editor.change('project', projectId, { site: { ...known, ...site } });
     });
   }
 }

@@ -40,9 +40,7 @@ export function NewPasswordForm({
         })}
         inputMode="numeric"
         autoComplete="one-time-code"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...form.leadsTo('password')}
       />
       <FormField
         control={form.control}

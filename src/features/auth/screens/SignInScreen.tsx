@@ -36,8 +36,7 @@ export function SignInScreen(): ReactElement {
             control={form.control}
             name="email"
             {...emailInput}
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
+            {...form.leadsTo('password')}
           />
           <FormField
             control={form.control}

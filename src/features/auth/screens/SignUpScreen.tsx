@@ -29,16 +29,13 @@ export function SignUpScreen(): ReactElement {
             label={t('auth.name')}
             autoComplete="name"
             autoCapitalize="words"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('email')}
+            {...form.leadsTo('email')}
           />
           <FormField
             control={form.control}
             name="email"
             {...emailInput}
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
+            {...form.leadsTo('password')}
           />
           <FormField
             control={form.control}

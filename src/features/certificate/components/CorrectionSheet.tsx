@@ -2,13 +2,11 @@ import { chunk, ENERGY_CLASSES, HEAT_LOSS_ELEMENTS } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Caption,
-  ErrorNotice,
   FieldRow,
   FormField,
+  FormSheet,
   SelectField,
-  Sheet,
   useFormatter,
 } from '../../../shared/ui';
 import type { ReadCertificate } from '../domain/certificates';
@@ -31,19 +29,13 @@ export function CorrectionSheet({
     inputMode: 'decimal',
     selectTextOnFocus: true,
   } as const;
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button label={t('common.save')} onPress={save} />
-    </>
-  );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('certificate.correct')}
-      hasUnsavedInput={form.isDirty}
+      form={form}
+      onSave={save}
       onClose={onClose}
-      footer={footer}
     >
       <FieldRow>
         <SelectField
@@ -93,6 +85,6 @@ export function CorrectionSheet({
           ))}
         </FieldRow>
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,14 +6,7 @@ import {
 } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  Notice,
-  Sheet,
-  Text,
-  useFormatter,
-} from '../../../shared/ui';
+import { FormSheet, Notice, Text, useFormatter } from '../../../shared/ui';
 import { useMyPriceForm } from '../hooks/useMyPriceForm';
 import { PriceField } from './PriceField';
 
@@ -31,18 +24,12 @@ export function MyPriceSheet({
   const { t } = useTranslation();
   const { language } = useFormatter();
   const form = useMyPriceForm(service, myPrice, onClose);
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button label={t('common.save')} onPress={form.save} />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('prices.mine.title')}
-      hasUnsavedInput={form.isDirty}
+      form={form}
+      onSave={form.save}
       onClose={onClose}
-      footer={footer}
     >
       <Text weight="semibold">{service.label[language]}</Text>
       <Text size="sm" tone="muted">
@@ -61,6 +48,6 @@ export function MyPriceSheet({
       {form.preview && hasPricesOutOfOrder(form.preview) && (
         <Notice message={t('prices.outOfOrder')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   ErrorNotice,
+  FormSheet,
   IconRow,
   Sheet,
   Spinner,
@@ -23,25 +23,15 @@ export function ProjectActionsSheet({
   const [isEditing, setIsEditing] = useState(false);
 
   if (isEditing) {
-    const footer = (
-      <>
-        <ErrorNotice error={form.submitError} />
-        <Button
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={actions.save}
-        />
-      </>
-    );
     return (
-      <Sheet
+      <FormSheet
         title={t('projects.edit')}
-        hasUnsavedInput={form.isDirty}
+        form={form}
+        onSave={actions.save}
         onClose={onClose}
-        footer={footer}
       >
         <ProjectFormFields form={form} />
-      </Sheet>
+      </FormSheet>
     );
   }
   return (

@@ -25,9 +25,7 @@ export function ProjectFormFields({
         label={t('projects.form.name')}
         placeholder={t('projects.form.nameExample')}
         isRequired
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('city')}
+        {...form.leadsTo('city')}
       />
       <FieldRow>
         <FormField
@@ -36,9 +34,7 @@ export function ProjectFormFields({
           label={t('projects.form.city')}
           autoComplete="postal-address-locality"
           autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('surfaceM2')}
+          {...form.leadsTo('surfaceM2')}
         />
         <FormField
           control={form.control}

@@ -1,13 +1,7 @@
 import type { User } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  FormField,
-  Sheet,
-  Text,
-} from '../../../shared/ui';
+import { FormField, FormSheet, Text } from '../../../shared/ui';
 import { RolePicker } from '../../auth';
 import { useProfileSheet } from '../hooks/useProfileSheet';
 
@@ -19,22 +13,12 @@ interface Props {
 export function ProfileSheet({ user, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { form, role, chooseRole, save } = useProfileSheet(user, onClose);
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button
-        label={t('common.save')}
-        isBusy={form.isSubmitting}
-        onPress={save}
-      />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.profile.title')}
-      hasUnsavedInput={form.isDirty}
+      form={form}
+      onSave={save}
       onClose={onClose}
-      footer={footer}
     >
       <Text size="sm" tone="muted">
         {t('settings.profile.signedInAs', { email: user.email })}
@@ -46,9 +30,7 @@ export function ProfileSheet({ user, onClose }: Props): ReactElement {
         isRequired
         autoComplete="name"
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('company')}
+        {...form.leadsTo('company')}
       />
       <FormField
         control={form.control}
@@ -59,6 +41,6 @@ export function ProfileSheet({ user, onClose }: Props): ReactElement {
         enterKeyHint="done"
       />
       <RolePicker selected={role} onSelect={chooseRole} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  FormField,
-  Sheet,
-  Text,
-} from '../../../shared/ui';
+import { FormField, FormSheet, Text } from '../../../shared/ui';
 import { useSupportSheet } from '../hooks/useSupportSheet';
 
 interface Props {
@@ -17,22 +11,13 @@ interface Props {
 export function SupportSheet({ email, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { form, send } = useSupportSheet(onClose);
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button
-        label={t(form.submitError ? 'common.retry' : 'settings.support.send')}
-        isBusy={form.isSubmitting}
-        onPress={send}
-      />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.support.title')}
-      hasUnsavedInput={form.isDirty}
+      form={form}
+      saveLabel={t(form.submitError ? 'common.retry' : 'settings.support.send')}
+      onSave={send}
       onClose={onClose}
-      footer={footer}
     >
       <Text size="sm" tone="muted">
         {t('settings.support.intro', { email })}
@@ -41,9 +26,7 @@ export function SupportSheet({ email, onClose }: Props): ReactElement {
         control={form.control}
         name="subject"
         label={t('settings.support.subject')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('message')}
+        {...form.leadsTo('message')}
       />
       <FormField
         control={form.control}
@@ -54,6 +37,6 @@ export function SupportSheet({ email, onClose }: Props): ReactElement {
         textAlignVertical="top"
         className="h-36"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,12 @@ import { useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldPath,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 import { issueMessage } from './issueMessage';
 
@@ -16,6 +18,8 @@ export interface CheckedForm<
 > extends UseFormReturn<Typed, unknown, Checked> {
   /** A press handler that checks the fields and then runs `action`, once however often it is tapped. */
   submitWith(action: (values: Checked) => Promise<unknown>): () => void;
+  /** The props that make a field's return key move on to another. */
+  leadsTo(name: FieldPath<Typed>): TextInputProps;
   /** Why the last action failed. The fields keep what was typed. */
   submitError: unknown;
   isSubmitting: boolean;
@@ -50,6 +54,14 @@ export function useCheckedForm<Typed extends FieldValues, Checked>(
     };
   }
 
+  function leadsTo(name: FieldPath<Typed>): TextInputProps {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(name),
+    };
+  }
+
   const { isSubmitting, isDirty } = form.formState;
-  return { ...form, submitWith, submitError, isSubmitting, isDirty };
+  return { ...form, submitWith, leadsTo, submitError, isSubmitting, isDirty };
 }

@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button,
-  ErrorNotice,
   FormField,
-  Sheet,
+  FormSheet,
   Text,
   useCheckedForm,
   useOpenProject,
@@ -32,18 +30,12 @@ export function SiteSheet({ onClose }: { onClose: () => void }): ReactElement {
     onClose();
   });
 
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} />
-      <Button label={t('common.save')} onPress={save} />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={t('estimate.site.title')}
-      hasUnsavedInput={form.isDirty}
+      form={form}
+      onSave={save}
       onClose={onClose}
-      footer={footer}
     >
       <Text size="sm" tone="muted">
         {t('estimate.site.effect')}
@@ -68,6 +60,6 @@ export function SiteSheet({ onClose }: { onClose: () => void }): ReactElement {
           </TickRow>
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
