@@ -81,14 +81,15 @@ function composeLine(
 }
 
 function composeSection(
-  { name, description, lines }: SectionOutline,
+  { name, description, isOutdated, lines }: SectionOutline,
   reference: string,
   heading: ReportHeading,
 ): Section {
+  const marker = isOutdated ? `**${heading.words.outdated}**\n` : '';
   return {
     reference,
     name: onOneLine(name),
-    description: parseRichText(tidyText(description)),
+    description: parseRichText(marker + tidyText(description)),
     lines: lines.map((line, index) =>
       composeLine(line, `${reference}.${index + 1}`, heading),
     ),

@@ -1,6 +1,7 @@
 import {
   GENERAL_NAME,
   inOrder,
+  isOutdated,
   underParents,
   type EstimateParts,
   type Language,
@@ -10,6 +11,7 @@ import {
 export interface SectionOutline {
   name: string;
   description: string;
+  isOutdated: boolean;
   lines: LineItem[];
 }
 
@@ -40,6 +42,7 @@ export function outlineByZone(
     sections: children.map(workPackage => ({
       name: workPackage?.name ?? GENERAL_NAME[language],
       description: workPackage?.description ?? '',
+      isOutdated: workPackage !== undefined && isOutdated(workPackage),
       lines: linesByPackage.get(workPackage) ?? [],
     })),
   }));

@@ -96,6 +96,19 @@ describe('what an estimate’s PDF says', () => {
     expect(text).toContain('Scope Tile to 2.2 m high');
   });
 
+  it('marks only the descriptions that may be outdated', async () => {
+    const { text } = await pdfOf({
+      records: [
+        ...inZone('Hall', [], { description: 'Old', state: 'approved' }),
+        ...inZone('Loft', [], { description: 'New', state: 'described' }),
+      ],
+    });
+
+    expect(text.match(/may be outdated\. \w+/g)).toEqual([
+      'may be outdated. Old',
+    ]);
+  });
+
   it('marks a price that the AI suggested, on its line', async () => {
     const { text } = await pdfOf({
       records: [aLine({ priceOrigin: { kind: 'ai' } })],
