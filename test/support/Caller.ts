@@ -76,7 +76,7 @@ export class Caller {
 
   async upload(projectId: string, bytes: Uint8Array, key?: string) {
     const form = new FormData();
-    form.append('file', new Blob([bytes]), 'upload');
+    form.append('file', new Blob([new Uint8Array(bytes)]), 'upload');
     const query = new URLSearchParams(key ? { projectId, key } : { projectId });
     const response = await this.fetch(`/files?${query}`, {
       method: 'POST',
