@@ -10,8 +10,11 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['src', 'test/acceptance'],
-  testMatch: ['**/*.test.ts?(x)'],
+  roots: ['src', 'test'],
+  testMatch: [
+    '<rootDir>/{src,test/acceptance}/**/*.test.ts?(x)',
+    '<rootDir>/test/fixtures/phone.test.ts',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(.*/node_modules/)?(${ESM_PACKAGES.join('|')})/)`,

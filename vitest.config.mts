@@ -5,6 +5,7 @@ export default defineConfig({
     include: [
       '{packages,server,dev,bench}/**/*.test.ts',
       'test/sync/**/*.test.ts',
+      'test/fixtures/database.test.ts',
     ],
     testTimeout: 60_000,
     hookTimeout: 60_000,
