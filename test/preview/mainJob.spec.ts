@@ -18,7 +18,7 @@ test('from a description in the chat to an estimate on a second device', async (
   browser,
 }) => {
   const url = process.env.PREVIEW_URL as string;
-  const wallTiling = /^Wall tiling/;
+  const wallTiles = /^Wall tiles/;
 
   await test.step('sign up and make a project', async () => {
     await page.goto(url);
@@ -46,21 +46,21 @@ test('from a description in the chat to an estimate on a second device', async (
     await expect(page.getByText(/no lift \+/)).toBeVisible();
     await button(page, /^Accept all/).click();
     await button(page, 'Finish').click();
-    await expect(button(page, wallTiling)).toContainText('18 m² ×');
+    await expect(button(page, wallTiles)).toContainText('18 m² ×');
   });
 
   await test.step('edit a line', async () => {
-    await button(page, wallTiling).click();
+    await button(page, wallTiles).click();
     await page.getByLabel('Quantity').fill('2,5');
     await page.getByLabel('Standard price').fill('19.99');
     await button(page, 'Save').click();
-    await expect(button(page, wallTiling)).toContainText('€49.98');
+    await expect(button(page, wallTiles)).toContainText('€49.98');
   });
 
   async function expectEditedLine(device: Page) {
     await button(device, /My flat/).click();
     await button(device, /^Open the estimate/).click();
-    await expect(button(device, wallTiling)).toContainText('€49.98');
+    await expect(button(device, wallTiles)).toContainText('€49.98');
   }
 
   await test.step('find it after a restart', async () => {
