@@ -3,14 +3,14 @@ import type { Content } from 'pdfmake';
 import { COLOURS } from '../colours';
 import type { PrintedRendering } from '../ExportSource';
 import type { EstimateReport } from '../report/Report';
-import { onOneLine } from '../text';
+import { joinWithDots, onOneLine } from '../text';
 import { headed } from './blocks';
 import { CONTENT_WIDTH, SMALL } from './styles';
 
 /** Two fit on a page. */
 const TALLEST_PICTURE = 300;
 
-/** Lies over the picture's lower left corner, so that no crop of the page shows one without the other. */
+/** Lies over the cover, whose crop can cut off the label that a rendering carries. */
 function illustrativeLabel(language: Language): Content {
   const padding = '\u00a0'.repeat(3);
   return {
@@ -45,8 +45,11 @@ function figure(
     marginTop: 8,
     stack: [
       { image: dataUrl, fit: [CONTENT_WIDTH, TALLEST_PICTURE] },
-      illustrativeLabel(language),
-      { ...SMALL, text: onOneLine(prompt), marginTop: 5 },
+      {
+        ...SMALL,
+        text: joinWithDots([onOneLine(prompt), ILLUSTRATIVE[language]]),
+        marginTop: 5,
+      },
     ],
   };
 }
