@@ -11,6 +11,9 @@ import {
 } from '../records';
 import { languageSchema, tradeSchema } from '../vocabulary';
 
+/** Their usual items still fit in a project's lines. */
+export const MOST_PLAN_ROOMS = 200;
+
 export const plansRequestSchema = z.object({
   projectId: idSchema,
   fileKeys: z.array(fileKeySchema).min(1).max(LIMITS.planFiles),

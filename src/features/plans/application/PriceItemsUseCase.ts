@@ -1,13 +1,25 @@
 import {
+  draftLine,
   findService,
   isPriced,
-  priceService,
   type Language,
   type LineItem,
   type Project,
+  type Zone,
 } from '@aplomb/core';
-import type { RecordRepository } from '../../../shared/application/ports/RecordRepository';
+import type {
+  RecordEditor,
+  RecordRepository,
+} from '../../../shared/application/ports/RecordRepository';
 import type { LoadPricingContextUseCase } from '../../prices';
+
+function zoneOf(
+  editor: RecordEditor,
+  { packageId = '' }: LineItem,
+): Zone | undefined {
+  const workPackage = editor.find('workPackage', packageId);
+  return workPackage && editor.find('zone', workPackage.zoneId);
+}
 
 export class PriceItemsUseCase {
   constructor(
@@ -30,7 +42,18 @@ export class PriceItemsUseCase {
       for (const line of unpriced) {
         const service = findService(pricing.book, line.serviceCode ?? '');
         if (service?.unit === line.unit) {
-          editor.change('lineItem', line.id, priceService(service, pricing));
+          const { unitPriceLow, unitPriceMid, unitPriceHigh, priceOrigin } =
+            draftLine(
+              service,
+              { ...line, room: zoneOf(editor, line) },
+              pricing,
+            );
+          editor.change('lineItem', line.id, {
+            unitPriceLow,
+            unitPriceMid,
+            unitPriceHigh,
+            priceOrigin,
+          });
         } else {
           left.push(line);
         }

@@ -35,6 +35,8 @@ export const en = {
       'There was no time for {{count}} page. Keep only the floor plans and read them again.',
     unreadPages_other:
       'There was no time for {{count}} pages. Keep only the floor plans and read them again.',
+    tooManyRooms:
+      'These plans show more than {{limit}} rooms. Split them between several projects.',
     noteExample: 'Gut the bathroom, repaint everything else',
     read: 'Read the plans',
     reading: 'Reading the plans…',

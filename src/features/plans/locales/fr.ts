@@ -37,6 +37,8 @@ export const fr: typeof en = {
       'Le temps a manqué pour {{count}} page. Ne gardez que les plans de niveau et relancez la lecture.',
     unreadPages_other:
       'Le temps a manqué pour {{count}} pages. Ne gardez que les plans de niveau et relancez la lecture.',
+    tooManyRooms:
+      'Ces plans comptent plus de {{limit}} pièces. Répartissez-les entre plusieurs projets.',
     noteExample: 'Refaire la salle de bains, repeindre le reste',
     read: 'Lire les plans',
     reading: 'Lecture des plans…',
@@ -87,7 +89,7 @@ export const fr: typeof en = {
     unwritten: 'Pas encore de descriptif',
     waiting: 'En attente',
     writing: 'Rédaction…',
-    outdated: 'Peut-être plus à jour',
+    outdated: 'Peut-être obsolète',
     written_one: '{{count}} poste',
     written_other: '{{count}} postes',
   },

@@ -12,6 +12,7 @@ import { ApiError } from '../../../shared/http/ApiError';
 import type { ServerContext } from '../../../shared/ServerContext';
 import { loadPricingContext } from '../../prices';
 import { findRecord, loadEstimateParts, requireProject } from '../../records';
+import { roomTypeOf } from '../labels/roomWords';
 
 /** All that one package's description depends on. */
 export interface Brief {
@@ -24,6 +25,12 @@ export interface Brief {
   /** The work that must not be proposed: the zone has it already, or the user took it out. */
   settledKeys: Set<string>;
   pricing: PricingContext;
+}
+
+/** Whoever adds a zone called "Bathroom" may well leave its type unset. */
+function withRoomType(zone: Zone): Zone {
+  const hasType = zone.roomType && zone.roomType !== 'other';
+  return hasType ? zone : { ...zone, roomType: roomTypeOf(zone.name) };
 }
 
 export async function loadBrief(
@@ -65,7 +72,7 @@ export async function loadBrief(
   const { kept, settledKeys } = sortPackageItems(workPackage, lines);
   return {
     workPackage,
-    zone: zones.find(({ id }) => id === workPackage.zoneId),
+    zone: zones.map(withRoomType).find(({ id }) => id === workPackage.zoneId),
     neighbours,
     kept: inOrder(kept),
     settledKeys: new Set([...settledKeys, ...neighbouringLines.map(itemKey)]),

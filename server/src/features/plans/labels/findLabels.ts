@@ -40,18 +40,24 @@ function isUnder(line: TextLine, above: TextLine, widestGap: number): boolean {
 /** Lines that stand one under the other. */
 function stacksOf(lines: TextLine[]): TextLine[][] {
   const stacks: TextLine[][] = [];
+  let open: { stack: TextLine[]; last: TextLine }[] = [];
   for (const line of lines) {
     const widestGap =
       findArea(line.text)?.before === ''
         ? WIDEST_GAP_ABOVE_AREA
         : WIDEST_LINE_GAP;
-    const host = stacks.findLast(stack =>
-      stack.slice(-1).some(last => isUnder(line, last, widestGap)),
+    open = open.filter(
+      ({ last }) =>
+        line.top - last.bottom < heightOf(last) * WIDEST_GAP_ABOVE_AREA,
     );
+    const host = open.findLast(({ last }) => isUnder(line, last, widestGap));
     if (host) {
-      host.push(line);
+      host.stack.push(line);
+      host.last = line;
     } else {
-      stacks.push([line]);
+      const stack = [line];
+      stacks.push(stack);
+      open.push({ stack, last: line });
     }
   }
   return stacks;

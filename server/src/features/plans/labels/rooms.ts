@@ -1,4 +1,5 @@
-import { foldText, type RoomType } from '@aplomb/core';
+import { foldText, MOST_PLAN_ROOMS, type RoomType } from '@aplomb/core';
+import { ApiError } from '../../../shared/http/ApiError';
 import type { Label } from './findLabels';
 import { nameAlone } from './roomName';
 import { roomTypeOf } from './roomWords';
@@ -54,6 +55,12 @@ export function mergeSheets(sheets: PlanRoom[][]): PlanRoom[] {
       }
     }
     merged.push(...[...added].map(room => ({ ...room })));
+    if (merged.length > MOST_PLAN_ROOMS) {
+      throw new ApiError(
+        'limit_reached',
+        `The plans of a project can show ${MOST_PLAN_ROOMS} rooms at most.`,
+      );
+    }
   }
   return merged;
 }

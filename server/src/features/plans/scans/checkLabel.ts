@@ -5,7 +5,7 @@ import { roomTypeOf, strangeWords } from '../labels/roomWords';
 import { CLOSE_UPS, readCloseUp } from './closeUps';
 import type { Scan } from './Scan';
 
-/** An area needs two readings, of which OCR is sure of one, and more if any disagree. */
+/** An area needs two readings if OCR is sure of one, four if not, and more if any disagree. */
 const VOTES = { sure: 3, doubtful: 1, lead: 4 };
 /** After this many readings of a name alone, its room has no printed area. */
 const READINGS_OF_A_NAME = 3;
@@ -50,8 +50,7 @@ function agreedArea(readings: Label[], name = ''): PrintedArea | undefined {
   const [leader = [], rival = []] = [
     ...groupBy(plausible, ({ area }) => area?.areaM2).values(),
   ].sort((a, b) => votesOf(b) - votesOf(a));
-  const isAgreed =
-    votesOf(leader) - votesOf(rival) >= VOTES.lead && leader.some(isSure);
+  const isAgreed = votesOf(leader) - votesOf(rival) >= VOTES.lead;
   return isAgreed
     ? leader.find(({ area }) => area?.isSurelyArea)?.area
     : undefined;

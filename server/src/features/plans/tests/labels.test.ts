@@ -81,6 +81,8 @@ describe('a label', () => {
 
   it.each([
     'Armoire',
+    '12 Garden Street',
+    'Living area: 880 SF',
     'Meuble cuisine',
     'Kitchen island',
     'Porte d’entrée',
@@ -138,4 +140,12 @@ describe('rooms that are alike', () => {
       mergeSheets([sheet(bedroom(100)), sheet(bedroom(100, '12 m²'))]),
     ).toHaveLength(2);
   });
+});
+
+it('refuses more than 200 rooms', () => {
+  const labels = Array.from({ length: 201 }, (_, index) =>
+    label(100, index * 100, 'Bureau'),
+  );
+
+  expect(() => sheet(...labels)).toThrow('200 rooms at most');
 });

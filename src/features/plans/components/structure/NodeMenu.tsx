@@ -14,7 +14,6 @@ import {
 } from '../../../../shared/ui';
 import { stepsFrom, type TreeRow } from '../../domain/tree';
 import type { StructureViewModel } from '../../hooks/useStructureStep';
-import { EditNodeSheet } from './EditNodeSheet';
 
 interface Props {
   row: TreeRow;
@@ -23,7 +22,7 @@ interface Props {
 
 export function NodeMenu({ row, structure }: Props): ReactElement {
   const { t } = useTranslation();
-  const [action, setAction] = useState<'edit' | 'changeZone' | 'delete'>();
+  const [action, setAction] = useState<'changeZone' | 'delete'>();
   const { rows, move, remove, closeSheet } = structure;
   const { node } = row;
   const { up, down } = stepsFrom(rows, node);
@@ -60,7 +59,7 @@ export function NodeMenu({ row, structure }: Props): ReactElement {
         label={t(
           node.type === 'zone' ? 'plans.tree.editZone' : 'plans.tree.rename',
         )}
-        onPress={() => setAction('edit')}
+        onPress={() => structure.openSheet({ kind: 'edit', row })}
       />
       <ButtonRow>
         <Button
@@ -92,7 +91,7 @@ export function NodeMenu({ row, structure }: Props): ReactElement {
         label={t('common.delete')}
         onPress={() => (count > 0 ? setAction('delete') : remove(node, 'keep'))}
       />
-      {action === 'edit' && <EditNodeSheet row={row} onClose={closeSheet} />}
+
       {action === 'changeZone' && (
         <ChoiceSheet
           title={t('plans.tree.changeZone')}

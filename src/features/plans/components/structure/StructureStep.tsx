@@ -19,6 +19,8 @@ import { PackageSheet } from './PackageSheet';
 import { StructureNotices } from './StructureNotices';
 import { ZoneSheet } from './ZoneSheet';
 
+const SCREENS_DRAWN = 7;
+
 export function StructureStep({
   plans,
 }: {
@@ -48,6 +50,8 @@ export function StructureStep({
           />
         )}
         initialNumToRender={16}
+        // The dragged row holds the gesture, so it must stay drawn however far the list scrolls.
+        windowSize={dragged ? rows.length : SCREENS_DRAWN}
         scrollEnabled={!dragged}
         onScroll={drag.onScroll}
         scrollEventThrottle={16}

@@ -1,12 +1,7 @@
 import { ROOM_NAMES, ROOM_TYPES, type Zone } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FieldRow,
-  FormField,
-  SelectField,
-  useFormatter,
-} from '../../../../shared/ui';
+import { FormField, SelectField, useFormatter } from '../../../../shared/ui';
 import { useZoneForm } from '../../hooks/useZoneForm';
 import { FormSheet } from '../FormSheet';
 
@@ -34,27 +29,27 @@ export function ZoneSheet({ zone, onClose }: Props): ReactElement {
         label={t('plans.tree.name')}
         autoFocus={!zone}
       />
-      <FieldRow>
-        <FormField
-          control={control}
-          name="areaM2"
-          label={t('plans.tree.area')}
-          suffix={format.unit('m2')}
-          inputMode="decimal"
-          selectTextOnFocus
-        />
-        <SelectField
-          label={t('plans.tree.roomType')}
-          choices={ROOM_TYPES.map(value => ({
-            value,
-            label: ROOM_NAMES[value][format.language],
-          }))}
-          selected={form.watch('roomType')}
-          onSelect={roomType =>
-            form.setValue('roomType', roomType, { shouldDirty: true })
-          }
-        />
-      </FieldRow>
+
+      <FormField
+        control={control}
+        name="areaM2"
+        label={t('plans.tree.area')}
+        suffix={format.unit('m2')}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <SelectField
+        label={t('plans.tree.roomType')}
+        choices={ROOM_TYPES.map(value => ({
+          value,
+          label: ROOM_NAMES[value][format.language],
+        }))}
+        selected={form.watch('roomType')}
+        onSelect={roomType =>
+          form.setValue('roomType', roomType, { shouldDirty: true })
+        }
+      />
+
       <FormField
         control={control}
         name="note"
