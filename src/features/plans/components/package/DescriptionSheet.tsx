@@ -2,9 +2,13 @@ import { workPackageSchema, type WorkPackage } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormField, useCheckedForm, useService } from '../../../../shared/ui';
+import {
+  FormField,
+  FormSheet,
+  useCheckedForm,
+  useService,
+} from '../../../../shared/ui';
 import { EditDescriptionUseCase } from '../../application/EditDescriptionUseCase';
-import { FormSheet } from '../FormSheet';
 
 const descriptionFormSchema = z.object({
   description: workPackageSchema.shape.description.unwrap().trim(),

@@ -12,13 +12,13 @@ import {
   Caption,
   Chip,
   FormField,
+  FormSheet,
   useCheckedForm,
   useFormatter,
   useProjectRecords,
   useService,
 } from '../../../../shared/ui';
 import { SavePackageUseCase } from '../../application/SavePackageUseCase';
-import { FormSheet } from '../FormSheet';
 
 interface Props {
   zone: Zone;

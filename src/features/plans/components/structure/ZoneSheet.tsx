@@ -1,9 +1,13 @@
 import { ROOM_NAMES, ROOM_TYPES, type Zone } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField, SelectField, useFormatter } from '../../../../shared/ui';
+import {
+  FormField,
+  FormSheet,
+  SelectField,
+  useFormatter,
+} from '../../../../shared/ui';
 import { useZoneForm } from '../../hooks/useZoneForm';
-import { FormSheet } from '../FormSheet';
 
 interface Props {
   /** Absent for a new zone. */
@@ -28,6 +32,7 @@ export function ZoneSheet({ zone, onClose }: Props): ReactElement {
         name="name"
         label={t('plans.tree.name')}
         autoFocus={!zone}
+        {...form.leadsTo('areaM2')}
       />
 
       <FormField
