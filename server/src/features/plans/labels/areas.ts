@@ -43,6 +43,9 @@ const SPELLINGS = [
 const LEADS_TO_LENGTH =
   /(?:\d ?m? ?[x×]|\b(?:h|ht|hsp|hsfp|hauteur|height|ceiling|plafond)\b[ .:=]*) ?$/i;
 
+/** The 21 of `21 5 m²`, whose comma OCR has lost. */
+const START_OF_FIGURE = /(?:^|[=:])\W*\d{1,2}[ ;:]+$/;
+
 const FEET = new UnitConverter('imperial');
 
 /** The area in a line of text: `12,40 m²`, `S = 12.4`, `12m²50` or `134 sq ft`. */
@@ -63,7 +66,8 @@ export function findArea(line: string): PrintedArea | undefined {
     if (
       areaM2 > 0 &&
       areaM2 <= LIMITS.surfaceM2 &&
-      !LEADS_TO_LENGTH.test(before)
+      !LEADS_TO_LENGTH.test(before) &&
+      (decimals !== undefined || !START_OF_FIGURE.test(before))
     ) {
       return {
         areaM2,

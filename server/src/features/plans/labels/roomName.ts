@@ -8,6 +8,7 @@ const DIMENSIONS = /\(?\d[\d.,'’"” m-]*[x×] ?\d.*|\d+[.,'’]\d.*/i;
 const AREA_CAPTION =
   /^surface( de la| du)?\b|(?<![\p{L}.'’])(s|sh|su|a|surf|surface|area)\.? ?[=:] ?$/iu;
 const LOOSE_ENDS = /^[^\p{L}]+|[^\p{L}\d)/]+$/gu;
+const MISREAD_DGT = /^D[aoq]t$/;
 const MISREAD_WC = /^w[cew]{1,2}$/i;
 const TOO_VAGUE = /^(ch|pl|deg|rang|sam|sas|pi[eè]ces?)$/i;
 const CONTACT_DETAILS = /[:@]|\d{4}|\d \d/;
@@ -20,7 +21,8 @@ function tidy(line: string): string {
     .trim()
     .replace(AREA_CAPTION, '')
     .replace(LOOSE_ENDS, '')
-    .replace(MISREAD_WC, 'WC');
+    .replace(MISREAD_WC, 'WC')
+    .replace(MISREAD_DGT, 'Dgt');
 }
 
 /** Every run of neighbouring lines as one text, the longest first, since a name may wrap. */

@@ -53,6 +53,7 @@ describe('an area', () => {
     '2,80 m',
     '31 m³',
     'S=B47 m2',
+    '21 5m²',
   ])('is not seen in %s', text => {
     expect(listed(sheet(label(100, 100, 'Bedroom', text)))).toEqual([
       'Bedroom',
