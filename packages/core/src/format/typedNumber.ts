@@ -2,6 +2,9 @@ export type TypedNumber =
   | { kind: 'number'; value: number }
   | { kind: 'empty' | 'ambiguous' | 'invalid' };
 
+/** Zero-width and direction marks, which come with a figure copied from a calculator or a page. */
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e]/g;
+
 const CURRENCY = /^€\s*|\s*(€|eur|euros?)$/i;
 
 /** `1,234` and `1.234` are a thousand to some and about one to others. */
@@ -17,7 +20,12 @@ const SPELLINGS = [
 
 /** Reads a number as people type it, in either language. They may type the field's `unitName` after it. */
 export function parseTypedNumber(typed: string, unitName = ''): TypedNumber {
-  const text = typed.normalize('NFKC').trim().toLowerCase();
+  const text = typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
   if (text === '') {
     return { kind: 'empty' };
   }

@@ -1,8 +1,12 @@
-import { groupBy } from '../../collections';
 import { DEPARTMENT_NAMES } from './departments';
+import { findTowns, type Town } from './findTowns';
 import { departmentCodeOf, placeKey, readAddress } from './readAddress';
-import { BIG_CITIES, departmentFactor, townFactor } from './regionFactors';
-import { TOWN_NAMES } from './towns';
+import {
+  BIG_CITIES,
+  departmentFactor,
+  isBigCity,
+  townFactor,
+} from './regionFactors';
 
 export interface Place {
   /** A town, or else its département. */
@@ -11,20 +15,6 @@ export interface Place {
   factor: number;
 }
 
-interface Town {
-  name: string;
-  department: string;
-}
-
-const TOWNS = groupBy(
-  Object.entries(TOWN_NAMES).flatMap(([department, names]) =>
-    names.split(', ').map((name): Town => ({ name, department })),
-  ),
-  town => placeKey(town.name),
-);
-
-const BIG_CITY_KEYS = BIG_CITIES.map(city => placeKey(city.name));
-
 const DEPARTMENT_CODES = new Map(
   Object.entries(DEPARTMENT_NAMES)
     // Typed alone, Vienne is as likely to be the town in Isère.
@@ -32,20 +22,21 @@ const DEPARTMENT_CODES = new Map(
     .map(([code, name]) => [placeKey(name), code]),
 );
 
+const ILE_DE_FRANCE = { name: 'Île-de-France', factor: departmentFactor('78') };
+const CORSICA = { name: 'Corse', factor: departmentFactor('2A') };
+
 /** Regions whose départements all have one factor. */
 const REGIONS = new Map<string, Place>([
-  ['ile de france', { name: 'Île-de-France', factor: departmentFactor('78') }],
-  ['corse', { name: 'Corse', factor: departmentFactor('2A') }],
-  ['corsica', { name: 'Corse', factor: departmentFactor('2A') }],
+  ['ile de france', ILE_DE_FRANCE],
+  ['idf', ILE_DE_FRANCE],
+  ['region parisienne', ILE_DE_FRANCE],
+  ['corse', CORSICA],
+  ['corsica', CORSICA],
 ]);
 
 /** Other countries have five-digit postcodes too, and towns called Paris. */
 const ABROAD =
   /^(allemagne|germany|deutschland|berlin|espagne|spain|espana|madrid|barcelona|italie|italy|italia|roma|milano|maroc|morocco|usa|united states|texas|canada|belgique|belgium|suisse|switzerland)$/;
-
-/** Next to a city's name, these make it part of a street's or another town's name. */
-const JOINING_WORD =
-  /^(d|de|du|des|en|sur|sous|le|la|les|lez|pres|near|saint|rue|avenue|av|boulevard|bd|place|quai|route|street|road)$/;
 
 /** The place in a typed town, postcode or address. In doubt there is none, and prices stay national. */
 export function findPlace(typed = ''): Place | undefined {
@@ -53,7 +44,7 @@ export function findPlace(typed = ''): Place | undefined {
   if (parts.some(part => ABROAD.test(part))) {
     return undefined;
   }
-  const towns = [...new Set(parts.flatMap(townsNamedBy))];
+  const towns = findTowns(parts);
   const department = postcode
     ? departmentCodeOf(postcode)
     : departmentNamedIn(parts);
@@ -65,28 +56,6 @@ export function findPlace(typed = ''): Place | undefined {
     return otherTowns.length === 0 ? townAsPlace(town) : undefined;
   }
   return parts.map(part => REGIONS.get(part)).find(Boolean);
-}
-
-function townsNamedBy(part: string): Town[] {
-  const withoutSuffixes = part.replace(/( \d+)?( france)?$/, '');
-  const cityKeys = BIG_CITY_KEYS.filter(key => startsOrEndsWith(part, key));
-  return (
-    TOWNS.get(part) ??
-    TOWNS.get(withoutSuffixes) ??
-    cityKeys.flatMap(key => TOWNS.get(key) ?? [])
-  );
-}
-
-/** "Paris 11e" and "3 rue Mercière Lyon" name their city. "Rue de Paris" does not. */
-function startsOrEndsWith(part: string, cityKey: string): boolean {
-  const otherWords = part.replace(cityKey, '').trim().split(' ');
-  if (part.startsWith(`${cityKey} `)) {
-    return !JOINING_WORD.test(otherWords.shift() ?? '');
-  }
-  if (part.endsWith(` ${cityKey}`)) {
-    return !JOINING_WORD.test(otherWords.pop() ?? '');
-  }
-  return false;
 }
 
 /** A number is a département only at the end: at the start it is the house's. */
@@ -107,7 +76,7 @@ function placeInDepartment(
     return townAsPlace(town);
   }
   // Small towns have namesakes elsewhere, but "75011 Lyon" is a slip.
-  if (towns.some(named => BIG_CITY_KEYS.includes(placeKey(named.name)))) {
+  if (towns.some(named => isBigCity(named.name))) {
     return undefined;
   }
   const city = BIG_CITIES.find(({ postcodes }) => postcodes.test(postcode));

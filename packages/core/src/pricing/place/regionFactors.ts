@@ -43,8 +43,11 @@ export function departmentFactor(code: string): number {
   return region?.factor ?? 1;
 }
 
+export function isBigCity(name: string): boolean {
+  return BIG_CITIES.some(city => city.name === name);
+}
+
 export function townFactor(name: string, department: string): number {
-  const isBigCity = BIG_CITIES.some(city => city.name === name);
   const factor = departmentFactor(department);
-  return isBigCity ? Math.max(factor, BIG_CITY_FACTOR) : factor;
+  return isBigCity(name) ? Math.max(factor, BIG_CITY_FACTOR) : factor;
 }

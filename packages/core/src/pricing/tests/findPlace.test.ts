@@ -22,6 +22,10 @@ it.each([
   ['CS 70001, 33000 Bordeaux Cedex 9', 'Bordeaux'],
   ['Sainte-Foy-lès-Lyon', 'Sainte-Foy-lès-Lyon'],
   ['Saint-Denis (93)', 'Saint-Denis'],
+  ['Saint-Denis 93', 'Saint-Denis'],
+  ['12 avenue Foch Versailles', 'Versailles'],
+  ['3 rue Victor Hugo Neuilly-sur-Seine', 'Neuilly-sur-Seine'],
+  ['12 rue du Faubourg Saint-Denis, Paris', 'Paris'],
   ['78460 Chevreuse', 'Yvelines'],
   ['Chevreuse, Yvelines', 'Yvelines'],
   ['62170 Montreuil', 'Pas-de-Calais'],
@@ -31,6 +35,7 @@ it.each([
   ['Corsica', 'Corse'],
   ['97400', 'La Réunion'],
   ['Ile de France', 'Île-de-France'],
+  ['région parisienne', 'Île-de-France'],
 ])('reads %j as %s', (typed, name) => {
   expect(findPlace(typed)?.name).toBe(name);
 });
@@ -39,6 +44,8 @@ it.each([
   ['', 'nothing was typed'],
   ['Trifouillis', 'the town is unknown'],
   ['12 rue de Paris', 'it is a street'],
+  ['8 rue de Sèvres', 'it is a street'],
+  ['4 impasse Saint-Cloud', 'it is a street'],
   ['Marseille-en-Beauvaisis', 'it is another town'],
   ['Le Touquet-Paris-Plage', 'it is another town'],
   ['Saint-Denis', 'two towns have that name'],
