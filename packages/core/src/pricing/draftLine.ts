@@ -6,6 +6,7 @@ import { priceService } from './priceService';
 import type { PricingContext } from './PricingContext';
 import type { Site } from './site';
 import { takeOff, type MeasuredRoom, type TakeOff } from './takeOff/takeOff';
+import { workOut } from './working';
 
 const HIGH_CEILING_M = 3;
 
@@ -41,6 +42,11 @@ export function draftLine(
     ...measured,
     ...priceService(service, { ...context, site: siteIn(room, context.site) }),
   };
+}
+
+/** False if the take-off found nothing, as with the paint above the tiles of a low bathroom. */
+export function hasWorkToDo({ working }: LineDraft): boolean {
+  return !working || working.terms.length === 0 || workOut(working) > 0;
 }
 
 /** A room's own height says more than what was said of the whole site. */

@@ -15,6 +15,7 @@ export const measureSchema = z.enum([
   'splashback',
   'footprint',
   'outerWalls',
+  'facade',
   'roof',
   'skirting',
   'perimeter',
@@ -27,6 +28,7 @@ export const measureSchema = z.enum([
   'lights',
   'radiators',
   'waterPoints',
+  'bathrooms',
   'one',
 ]);
 export type Measure = z.infer<typeof measureSchema>;

@@ -36,6 +36,22 @@ it.each<[string, Proposal[]]>([
     'two coverings over one floor',
     [aDraft('floor-tiling', KITCHEN), aDraft('vinyl-floor', KITCHEN)],
   ],
+  [
+    'two worktops over one run of units',
+    [aDraft('laminate-worktop', KITCHEN), aDraft('quartz-worktop', KITCHEN)],
+  ],
+  [
+    'the same windows in two materials',
+    [aDraft('pvc-window', HOME), aDraft('timber-window', HOME)],
+  ],
+  [
+    'labour beside a price that is for supplying and fitting',
+    [aDraft('toilet', BATHROOM), aDraft('toilet-labour', BATHROOM)],
+  ],
+  [
+    'a fitting in a bathroom that is priced by its area',
+    [aDraft('bathroom-by-area', BATHROOM), aDraft('vanity-unit', BATHROOM)],
+  ],
 ])('points out %s', (_name, drafts) => {
   expect(reviewDrafts(drafts).doubles).toMatchObject([
     { lineIds: drafts.map(({ id }) => id) },
@@ -54,6 +70,10 @@ it.each<[string, Proposal[]]>([
   [
     'two coverings that share a floor',
     [aDraft('floor-tiling', KITCHEN, 4), aDraft('vinyl-floor', KITCHEN, 5)],
+  ],
+  [
+    'waste from a room, beside that of the home',
+    [aDraft('waste-removal', HOME), aDraft('waste-removal', BATHROOM)],
   ],
 ])('accepts %s', (_name, drafts) => {
   expect(reviewDrafts(drafts).doubles).toEqual([]);

@@ -50,6 +50,69 @@ it('sizes waste from what is stripped out, by the half cubic metre', () => {
   ]);
 });
 
+it('does not size waste from the hours that stripping out takes', () => {
+  const byTheHour: Proposal = {
+    ...aDraft('strip-bathroom', BATHROOM, 16),
+    unit: 'hour',
+  };
+
+  expect(suggested('waste-removal', [byTheHour])).toMatchObject([
+    { line: { quantity: 0.5 } },
+  ]);
+});
+
+it('does not level a floor that is to get a screed', () => {
+  const drafts = [
+    aDraft('wet-underfloor-heating', BEDROOM),
+    aDraft('floor-tiling', BEDROOM),
+  ];
+
+  expect(suggested('floor-levelling', drafts)).toEqual([]);
+});
+
+it('does not fill and smooth new plasterboard', () => {
+  const drafts = [
+    aDraft('internal-wall-insulation', BEDROOM, 8),
+    aDraft('paint-walls', BEDROOM, 8),
+  ];
+
+  expect(suggested('wall-preparation', drafts)).toEqual([]);
+});
+
+describe('scaffolding', () => {
+  const HOUSE: Room = { name: 'House', roomType: 'home', areaM2: 96 };
+  const areaFor = (...drafts: Proposal[]) =>
+    suggested('scaffolding', drafts)[0].line.quantity;
+
+  it('spans the openings that the work on the wall leaves out', () => {
+    expect(areaFor(aDraft('facade-painting', HOUSE, 50))).toBe(55);
+  });
+
+  it('serves every coat on a wall', () => {
+    expect(
+      areaFor(
+        aDraft('facade-render', HOUSE, 50),
+        aDraft('facade-painting', HOUSE, 50),
+      ),
+    ).toBe(55);
+  });
+
+  it('goes up against each wall that is worked on', () => {
+    expect(
+      areaFor(
+        aDraft('facade-painting', { name: 'North' }, 40),
+        aDraft('facade-painting', { name: 'South' }, 60),
+      ),
+    ).toBe(110);
+  });
+
+  it('goes round the whole house for a roof, beside a patch of facade', () => {
+    expect(
+      areaFor(aDraft('reroof', HOUSE), aDraft('facade-painting', HOUSE, 10)),
+    ).toBe(40 * 2.8);
+  });
+});
+
 it('asks for no waterproofing behind tiles in a dry room', () => {
   expect(suggested('waterproofing', [aDraft('wall-tiling', BEDROOM)])).toEqual(
     [],

@@ -20,6 +20,12 @@ it('offers the shortfall as a lump sum', () => {
   ]);
 });
 
+it('files the top-up under the trade of the work', () => {
+  expect(topUps([aDraft('regrouting', undefined, 2)])).toMatchObject([
+    { line: { trade: 'tiling' } },
+  ]);
+});
+
 it('brings the job to the minimum, once', () => {
   expect(sumLines(withSuggestions([ONE_SOCKET]))).toBe(250);
 });
@@ -38,6 +44,10 @@ it("waits until the contractor's lines are all priced", () => {
 
 it("waits until the contractor's forgotten work is settled", () => {
   expect(topUps([aDraft('paint-ceiling', undefined, 2)])).toEqual([]);
+});
+
+it('adds nothing to a visit at a flat fee', () => {
+  expect(topUps([aDraft('chimney-sweeping')])).toEqual([]);
 });
 
 it('points out a top-up that more work has made needless', () => {

@@ -1,8 +1,11 @@
 import type { RoomType } from '../../vocabulary';
-import { PITCHED_ROOFS } from './rules/building';
+import { NEW_WINDOWS, WALL_INSULATIONS } from './rules/building';
+import { PITCHED_ROOFS } from './rules/envelope';
 import {
+  FLOATING_FLOORS,
   FLOOR_COVERINGS,
   FLOOR_REMOVALS,
+  SOFT_FLOORS,
   TILED_FLOORS,
 } from './rules/finishes';
 import { BASINS, BATHS, OPEN_SHOWERS, WORKTOPS } from './rules/fittings';
@@ -54,6 +57,8 @@ const BATHROOM = [
   'basin-tap',
 ];
 
+const WHOLE_BATHROOMS = ['complete-bathroom', 'bathroom-by-area'];
+
 const FINISHES = [...PAINT, ...FLOOR_COVERINGS];
 const FULL_RENOVATION = [
   ...FINISHES,
@@ -65,7 +70,7 @@ const FULL_RENOVATION = [
   'full-replumb',
   'replumb-by-area',
   'fitted-kitchen',
-  'complete-bathroom',
+  ...WHOLE_BATHROOMS,
   'home-refresh',
   'partial-home-renovation',
 ];
@@ -90,21 +95,45 @@ const HOME_WIDE: Record<string, string[]> = {
   'home-refresh': FINISHES,
   'partial-home-renovation': [...FINISHES, 'home-refresh'],
   'home-renovation': FULL_RENOVATION,
-  'heavy-home-renovation': [...FULL_RENOVATION, 'home-renovation'],
+  'heavy-home-renovation': [
+    ...FULL_RENOVATION,
+    ...NEW_WINDOWS,
+    ...WALL_INSULATIONS,
+    'home-renovation',
+  ],
 };
 
 export const HOME_WIDE_BUNDLES = Object.keys(HOME_WIDE);
+
+function fittedBy(
+  labour: string,
+  products: string[],
+): Record<string, string[]> {
+  return Object.fromEntries(products.map(product => [product, [labour]]));
+}
 
 /** Services whose price includes others. */
 export const BUNDLES = new Map(
   Object.entries({
     ...HOME_WIDE,
     'complete-bathroom': BATHROOM,
+    'bathroom-by-area': [...BATHROOM, 'complete-bathroom'],
     'complete-walk-in-shower': [...SHOWER, 'waterproofing'],
     'bath-to-shower': [...SHOWER, 'remove-bath'],
     'strip-bathroom': FITTING_REMOVALS,
     'fitted-kitchen': KITCHEN,
-    'wall-tiling': ['wall-tiling-labour'],
+    ...fittedBy('wall-tiling-labour', ['wall-tiling']),
+    ...fittedBy('floor-tiling-labour', ['floor-tiling', 'large-format-tiling']),
+    ...fittedBy('floating-floor-labour', FLOATING_FLOORS),
+    ...fittedBy('soft-floor-labour', SOFT_FLOORS),
+    ...fittedBy('wallpaper-labour', ['wallpaper']),
+    ...fittedBy('window-labour', NEW_WINDOWS),
+    ...fittedBy('door-labour', ['internal-door']),
+    ...fittedBy('bath-labour', BATHS),
+    ...fittedBy('basin-labour', BASINS),
+    ...fittedBy('shower-tray-labour', ['shower-tray']),
+    ...fittedBy('toilet-labour', ['toilet']),
+    ...fittedBy('wall-hung-toilet-labour', ['wall-hung-toilet']),
     'skim-coat': ['wall-preparation'],
     'paint-walls': ['primer-coat'],
     'sand-seal-floor': ['sand-floor', 'varnish-floor'],
@@ -135,7 +164,7 @@ const BATHROOM_FINISHES = [
 
 export function partsOf(code: string, roomType?: RoomType): string[] {
   const parts = BUNDLES.get(code) ?? [];
-  return code === 'complete-bathroom' && roomType === 'bathroom'
+  return WHOLE_BATHROOMS.includes(code) && roomType === 'bathroom'
     ? [...parts, ...BATHROOM_FINISHES]
     : parts;
 }

@@ -3,13 +3,13 @@ import { foldText } from '../../format';
 import type { TermName } from '../working';
 import { HOME_WIDE_BUNDLES, partsOf } from './bundles';
 import type { DoubledWork } from './findings';
+import { RIVALS, type Rivals } from './rivals';
 import {
   isWholeHome,
   linesWithCode,
   type ReviewedLine,
   type RoomWork,
 } from './roomWork';
-import { FLOOR_COVERINGS } from './rules/finishes';
 
 const UNMEASURED: TermName[] = ['once', 'typical', 'relatedWork'];
 
@@ -20,7 +20,9 @@ export function findDoubledWork(rooms: RoomWork[]): DoubledWork[] {
     .flatMap(work => work.lines);
   return [
     ...rooms.flatMap(repeatedLines),
-    ...rooms.flatMap(rivalFloors),
+    ...rooms.flatMap(work =>
+      RIVALS.flatMap(rivals => rivalLines(work, rivals)),
+    ),
     ...rooms.flatMap(work => bundledParts(work.lines, work)),
     ...bundledParts(linesWithCode(homeLines, HOME_WIDE_BUNDLES), {
       key: 'rooms',
@@ -41,7 +43,8 @@ function oneOfEachService(lines: ReviewedLine[]): [string, ReviewedLine][] {
 /** A typed quantity or a share may be for part of the room. A plain take-off is for all of it. */
 function isTakenOff({ working }: ReviewedLine): boolean {
   const name = working?.terms[0]?.name;
-  return name !== undefined && !UNMEASURED.includes(name) && !working?.factor;
+  const isShare = working?.factor && !working.factor.perUnit;
+  return name !== undefined && !UNMEASURED.includes(name) && !isShare;
 }
 
 function repeatedLines({ key, lines }: RoomWork): DoubledWork[] {
@@ -64,16 +67,14 @@ function repeatedLines({ key, lines }: RoomWork): DoubledWork[] {
   });
 }
 
-function rivalFloors({ key, lines }: RoomWork): DoubledWork[] {
-  const floors = linesWithCode(lines, FLOOR_COVERINGS).filter(isTakenOff);
-  if (oneOfEachService(floors).length < 2) {
-    return [];
-  }
-  const reason = {
-    en: 'More than one covering is counted over the whole of the same floor.',
-    fr: 'Plusieurs revêtements sont comptés sur la totalité du même sol.',
-  };
-  return [{ key: `floors:${key}`, reason, lineIds: idsOf(floors) }];
+function rivalLines(
+  { key, lines }: RoomWork,
+  { name, codes, reason }: Rivals,
+): DoubledWork[] {
+  const rivals = linesWithCode(lines, codes).filter(isTakenOff);
+  return oneOfEachService(rivals).length > 1
+    ? [{ key: `${name}:${key}`, reason, lineIds: idsOf(rivals) }]
+    : [];
 }
 
 function bundledParts(
@@ -104,21 +105,23 @@ function countedWithTheHome(
   homeLines: ReviewedLine[],
   roomLines: ReviewedLine[],
 ): DoubledWork[] {
-  const inRooms = groupBy(roomLines, line => line.serviceCode);
-  return oneOfEachService(homeLines.filter(isTakenOff)).flatMap(
-    ([code, line]) => {
-      const repeats = inRooms.get(code);
-      if (!repeats) {
-        return [];
-      }
-      return {
-        key: `repeated:home:${code}`,
-        reason: {
-          en: `“${line.label}” is counted for the whole home, and again in a room.`,
-          fr: `«\u00a0${line.label}\u00a0» figure pour tout le logement, puis à nouveau dans une pièce.`,
-        },
-        lineIds: idsOf([line, ...repeats]),
-      };
-    },
+  // A rate, such as waste for each m², is an allowance that a room's own work adds to.
+  const throughout = homeLines.filter(
+    line => isTakenOff(line) && !line.working?.factor,
   );
+  const inRooms = groupBy(roomLines, line => line.serviceCode);
+  return oneOfEachService(throughout).flatMap(([code, line]) => {
+    const repeats = inRooms.get(code);
+    if (!repeats) {
+      return [];
+    }
+    return {
+      key: `repeated:home:${code}`,
+      reason: {
+        en: `“${line.label}” is counted for the whole home, and again in a room.`,
+        fr: `«\u00a0${line.label}\u00a0» figure pour tout le logement, puis à nouveau dans une pièce.`,
+      },
+      lineIds: idsOf([line, ...repeats]),
+    };
+  });
 }

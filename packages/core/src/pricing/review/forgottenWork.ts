@@ -1,6 +1,6 @@
 import type { RoomType } from '../../vocabulary';
 import { draftLine } from '../draftLine';
-import { findService } from '../priceBook';
+import { findService, type PriceBook } from '../priceBook';
 import type { PricingContext } from '../PricingContext';
 import { takeOff } from '../takeOff/takeOff';
 import { partsOf } from './bundles';
@@ -13,13 +13,17 @@ import {
 } from './roomWork';
 import { BUILDING_RULES } from './rules/building';
 import type { CompanionRule } from './rules/CompanionRule';
+import { ENVELOPE_RULES } from './rules/envelope';
 import { FINISH_RULES } from './rules/finishes';
 import { FITTING_RULES } from './rules/fittings';
 import { WASTE_RULE } from './rules/waste';
 
 const ROOM_RULES = [...FITTING_RULES, ...FINISH_RULES, WASTE_RULE];
 
-export const COMPANION_RULES = [...ROOM_RULES, ...BUILDING_RULES];
+/** One scaffold or ventilation system serves every room. */
+const PROJECT_RULES = [...ENVELOPE_RULES, ...BUILDING_RULES];
+
+export const COMPANION_RULES = [...ROOM_RULES, ...PROJECT_RULES];
 
 export function findForgottenWork(
   rooms: RoomWork[],
@@ -33,7 +37,7 @@ export function findForgottenWork(
   const surfaceM2 = home?.areaM2 ?? context.surfaceM2;
   return [
     ...rooms.flatMap(work => applyRules(ROOM_RULES, work, homeWide, context)),
-    ...applyRules(BUILDING_RULES, project, homeWide, { ...context, surfaceM2 }),
+    ...applyRules(PROJECT_RULES, project, homeWide, { ...context, surfaceM2 }),
   ];
 }
 
@@ -65,6 +69,14 @@ function applyRules(
   return suggestions;
 }
 
+/** A line that the user turned into hours or a lump sum no longer says how large it is. */
+function isInBookUnit(
+  { serviceCode = '', unit }: ReviewedLine,
+  book: PriceBook,
+): boolean {
+  return unit === findService(book, serviceCode)?.unit;
+}
+
 function applyRule(
   rule: CompanionRule,
   { key, room, zoneId, lines }: RoomWork,
@@ -79,6 +91,7 @@ function applyRule(
   if (!cause || !service) {
     return undefined;
   }
+  const sized = causes.filter(line => isInBookUnit(line, context.book));
   return {
     key: `forgotten:${key}:${service.code}`,
     kind: 'forgotten',
@@ -91,7 +104,7 @@ function applyRule(
         { room, quality: cause.quality, source: 'manual' },
         context,
       ),
-      ...rule.quantity?.(causes, quantityRule =>
+      ...rule.quantity?.(sized, quantityRule =>
         takeOff({ ...service, quantityRule }, room, context),
       ),
     },

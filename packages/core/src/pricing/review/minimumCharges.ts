@@ -18,7 +18,7 @@ interface Contractor {
 const CONTRACTORS: Contractor[] = [
   {
     name: { en: 'mason', fr: 'maçon' },
-    trades: ['masonry', 'facade', 'outdoor'],
+    trades: ['masonry', 'facade'],
     minimum: 300,
   },
   { name: { en: 'roofer', fr: 'couvreur' }, trades: ['roof'], minimum: 300 },
@@ -52,6 +52,19 @@ const CONTRACTORS: Contractor[] = [
     trades: ['painting'],
     minimum: 250,
   },
+  {
+    name: { en: 'landscaper', fr: 'paysagiste' },
+    trades: ['outdoor'],
+    minimum: 300,
+  },
+];
+
+/** Each is a visit of its own at a flat fee, travel included. */
+const FLAT_FEE_VISITS = [
+  'chimney-sweeping',
+  'heating-service',
+  'electrical-inspection',
+  'shutter-repair',
 ];
 
 function minimumCharge({
@@ -89,7 +102,11 @@ function linesOf<Line extends LineDraft>(
   { trades }: Contractor,
   lines: Line[],
 ): Line[] {
-  return lines.filter(line => trades.includes(line.trade ?? 'other'));
+  return lines.filter(
+    line =>
+      trades.includes(line.trade ?? 'other') &&
+      !FLAT_FEE_VISITS.includes(line.serviceCode ?? ''),
+  );
 }
 
 /** A line for what the contractor's work lacks to reach the minimum: negative once past it. */
@@ -103,12 +120,11 @@ function topUpLine(
     { quality: 'standard', source: 'manual' },
     context,
   );
-  const shortfall = sumAmounts([
-    minimum.unitPriceMid,
-    -sumLines(linesOf(contractor, lines)),
-  ]);
+  const work = linesOf(contractor, lines);
+  const shortfall = sumAmounts([minimum.unitPriceMid, -sumLines(work)]);
   return {
     ...minimum,
+    trade: work[0]?.trade,
     unitPriceLow: shortfall,
     unitPriceMid: shortfall,
     unitPriceHigh: shortfall,

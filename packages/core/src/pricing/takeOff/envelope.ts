@@ -3,7 +3,7 @@ import type { Term } from '../working';
 import { lessDoors, lessWindows } from './openings';
 import { perimeterOf, shapeOf, type Shape } from './shape';
 import { flatArea, heightTerm, perimeter } from './surfaces';
-import { assumed, known, times } from './terms';
+import { assumed, known, times, withoutDeductions } from './terms';
 
 const LARGEST_SINGLE_STOREY_M2 = 110;
 const FLOOR_THICKNESS_M = 0.3;
@@ -83,6 +83,11 @@ export function outerWalls(shape: Shape, site: Site): Term[] {
     lessDoors(1),
     ...lessWindows(shape),
   ];
+}
+
+/** The outer walls with their openings, which a scaffold stands in front of too. */
+export function facade(shape: Shape, site: Site): Term[] {
+  return withoutDeductions(outerWalls(shape, site));
 }
 
 function wallWithWindows(metres: number, shape: Shape): Term[] {

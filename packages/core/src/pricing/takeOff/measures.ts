@@ -11,6 +11,7 @@ import {
   countWindows,
 } from './counts';
 import {
+  facade,
   footprint,
   gutters,
   outerPerimeter,
@@ -63,6 +64,7 @@ export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
   splashback: { unit: 'm2', termsFor: splashback },
   footprint: { unit: 'm2', termsFor: footprint },
   outerWalls: { unit: 'm2', termsFor: outerWalls },
+  facade: { unit: 'm2', termsFor: facade },
   roof: { unit: 'm2', termsFor: roof },
   skirting: { unit: 'm', termsFor: skirting },
   perimeter: { unit: 'm', termsFor: perimeter },
@@ -75,6 +77,9 @@ export const MEASURES: Record<Exclude<Measure, 'one'>, Method> = {
   lights: counting('lights', countLights),
   radiators: counting('radiators', countRadiators),
   waterPoints: counting('waterPoints', countWaterPoints),
+  bathrooms: counting('bathrooms', room =>
+    room.roomType === 'bathroom' ? 1 : 0,
+  ),
 };
 
 export function unitOfMeasure(measure: Exclude<Measure, 'one'>): Unit {

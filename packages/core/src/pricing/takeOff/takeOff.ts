@@ -5,7 +5,7 @@ import type { PricingContext } from '../PricingContext';
 import { workOut, type Term, type Working } from '../working';
 import { MEASURES } from './measures';
 import { givenArea, shapeOf, type MeasuredRoom } from './shape';
-import { assumed, known } from './terms';
+import { assumed, known, withoutDeductions } from './terms';
 
 export { TYPICAL_AREAS_M2, TYPICAL_HEIGHT_M, type MeasuredRoom } from './shape';
 
@@ -18,7 +18,7 @@ type Property = Pick<PricingContext, 'site' | 'surfaceM2'>;
 
 const SMALLEST_QUANTITY = 0.01;
 const WHOLE_UNITS: Unit[] = ['unit', 'lump'];
-const OUTSIDE: Measure[] = ['outerWalls', 'roof', 'gutters'];
+const OUTSIDE: Measure[] = ['outerWalls', 'facade', 'roof', 'gutters'];
 
 /** How much of a service a room needs. With no room, it is the whole home. */
 export function takeOff(
@@ -83,9 +83,7 @@ function isPartOfTheHouse(measure: Measure, room: MeasuredRoom): boolean {
 
 /** A cupboard has less wall than a typical door and window would take from it. */
 function withOpeningsThatFit(terms: Term[]): Term[] {
-  return workOut({ terms }) > 0
-    ? terms
-    : terms.filter(term => term.operator !== 'minus');
+  return workOut({ terms }) > 0 ? terms : withoutDeductions(terms);
 }
 
 function ratioTerm(

@@ -23,3 +23,7 @@ export function plus(term: Term): Term {
 export function minus(term: Term): Term {
   return { ...term, operator: 'minus' };
 }
+
+export function withoutDeductions(terms: Term[]): Term[] {
+  return terms.filter(term => term.operator !== 'minus');
+}

@@ -6,7 +6,7 @@ import {
   type RoomType,
   type Trade,
 } from '../../vocabulary';
-import { draftLine } from '../draftLine';
+import { draftLine, hasWorkToDo } from '../draftLine';
 import { findService, type PriceBook, type Service } from '../priceBook';
 import type { PricingContext } from '../PricingContext';
 import type { MeasuredRoom } from '../takeOff/takeOff';
@@ -71,12 +71,12 @@ export function draftRoom(
   quality: Quality,
   context: PricingContext,
 ): TemplateLine[] {
-  return templateServices(room.roomType ?? 'other', scope, context.book).map(
-    ({ service, isTicked }) => ({
+  return templateServices(room.roomType ?? 'other', scope, context.book)
+    .map(({ service, isTicked }) => ({
       line: draftLine(service, { room, quality, source: 'manual' }, context),
       isTicked,
-    }),
-  );
+    }))
+    .filter(({ line }) => hasWorkToDo(line));
 }
 
 /** The trades that such a room usually calls for, which are its work packages. */

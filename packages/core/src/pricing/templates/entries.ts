@@ -37,19 +37,19 @@ export function wasteOf(m3PerM2OfFloor: number): TemplateEntry {
   return ticked('waste-removal', { measure: 'floor', factor: m3PerM2OfFloor });
 }
 
+export const PAINT = [ticked('paint-walls'), ticked('paint-ceiling')];
+
 /** Surfaces that are only refreshed are sound enough to be patched. */
 export const REPAINT = [
   ticked('wall-preparation', { measure: 'walls', factor: 0.3 }),
   ticked('ceiling-preparation', { measure: 'ceiling', factor: 0.3 }),
-  ticked('paint-walls'),
-  ticked('paint-ceiling'),
+  ...PAINT,
 ];
 
 export const SMOOTH_AND_PAINT = [
   ticked('wall-preparation'),
   ticked('ceiling-preparation'),
-  ticked('paint-walls'),
-  ticked('paint-ceiling'),
+  ...PAINT,
 ];
 
 export const RETILED_FLOOR = [

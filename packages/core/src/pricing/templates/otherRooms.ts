@@ -1,6 +1,7 @@
 import {
   NEW_LIGHTING,
   offered,
+  PAINT,
   REPAINT,
   SMOOTH_AND_PAINT,
   ticked,
@@ -43,7 +44,8 @@ export const DRY_ROOM: RoomTemplate = {
     ticked('socket'),
     ...NEW_LIGHTING,
     ticked('electric-radiator'),
-    ...SMOOTH_AND_PAINT,
+    ticked('wall-preparation'),
+    ...PAINT,
     ticked('floor-levelling'),
     ...woodFloor(),
     ticked('paint-door'),
@@ -57,6 +59,7 @@ export const DRY_ROOM: RoomTemplate = {
 /** The rest is kitchen, bathroom and toilet. */
 const DRY_SHARE_OF_HOME = 0.75;
 const DRY_FLOORS = { measure: 'floor', factor: DRY_SHARE_OF_HOME } as const;
+const EACH_BATHROOM = { measure: 'bathrooms' } as const;
 
 export const WHOLE_HOME: RoomTemplate = {
   refresh: [...DRY_ROOM.refresh, ticked('deep-clean')],
@@ -73,7 +76,7 @@ export const WHOLE_HOME: RoomTemplate = {
     offered('electric-radiator'),
     ticked('replace-socket'),
     ticked('consumer-unit'),
-    ticked('complete-bathroom'),
+    ticked('complete-bathroom', EACH_BATHROOM),
     ticked('strip-kitchen'),
     ticked('fitted-kitchen'),
     offered('humidity-ventilation'),
@@ -96,14 +99,15 @@ export const WHOLE_HOME: RoomTemplate = {
     ticked('air-inlet'),
     ticked('waterproofing'),
     ticked('wall-tiling'),
-    ticked('shower-tray'),
-    ticked('shower-screen'),
-    ticked('shower-mixer'),
-    ticked('vanity-unit'),
-    ticked('basin-tap'),
-    ticked('toilet'),
+    ticked('shower-tray', EACH_BATHROOM),
+    ticked('shower-screen', EACH_BATHROOM),
+    ticked('shower-mixer', EACH_BATHROOM),
+    ticked('vanity-unit', EACH_BATHROOM),
+    ticked('basin-tap', EACH_BATHROOM),
+    ticked('toilet', EACH_BATHROOM),
     ticked('fitted-kitchen'),
-    ...SMOOTH_AND_PAINT,
+    // Every wall and ceiling is new board, which comes taped.
+    ...PAINT,
     ticked('floor-levelling'),
     ...woodFloor(DRY_SHARE_OF_HOME),
     ticked('floor-tiling', { measure: 'floor', factor: 1 - DRY_SHARE_OF_HOME }),

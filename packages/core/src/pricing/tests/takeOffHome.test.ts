@@ -58,6 +58,10 @@ describe('a whole home', () => {
     expect(takeOff(measuredBy(measure), HOUSE).quantity).toBe(quantity);
   });
 
+  it('has a facade that takes in its doors and windows', () => {
+    expect(takeOff(measuredBy('facade'), HOUSE).quantity).toBe(40 * 2.8);
+  });
+
   it('shares half of its walls if it is a flat', () => {
     const { working } = takeOff(measuredBy('outerWalls'), HOUSE, {
       site: { floor: 3 },

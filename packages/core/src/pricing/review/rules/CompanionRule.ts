@@ -1,10 +1,11 @@
+import { groupBy } from '../../../collections';
 import { roundHalfUp, sumAmounts } from '../../../money';
 import type { LineDraft } from '../../../records';
 import type { RoomType, Translated } from '../../../vocabulary';
 import type { QuantityRule } from '../../priceBook';
 import type { TakeOff } from '../../takeOff/takeOff';
 
-type MeasureRoom = (rule: QuantityRule) => TakeOff;
+export type MeasureRoom = (rule: QuantityRule) => TakeOff;
 
 /** Work that goes with other work. Services are named by their codes in the book. */
 export interface CompanionRule {
@@ -41,29 +42,19 @@ function hasAssumedSize(lines: LineDraft[]): boolean {
   return lines.some(line => line.working?.basis === 'assumed');
 }
 
-/** A line that the user turned into a lump sum no longer says how large it is. */
-function quantitiesIn(unit: LineDraft['unit'], lines: LineDraft[]): number[] {
-  return lines.filter(line => line.unit === unit).map(line => line.quantity);
+function totalQuantity(lines: LineDraft[]): number {
+  return sumAmounts(lines.map(line => line.quantity));
 }
 
-export function sameArea(causes: LineDraft[]): TakeOff | undefined {
-  return fromRelatedWork(
-    sumAmounts(quantitiesIn('m2', causes)),
-    hasAssumedSize(causes),
-  );
+export function sameQuantity(causes: LineDraft[]): TakeOff | undefined {
+  return fromRelatedWork(totalQuantity(causes), hasAssumedSize(causes));
 }
 
-export function sameCount(causes: LineDraft[]): TakeOff | undefined {
-  return fromRelatedWork(
-    sumAmounts(quantitiesIn('unit', causes)),
-    hasAssumedSize(causes),
-  );
-}
-
-/** For coats that go one over another, such as render and then paint. */
+/** For coats that go one over another, such as render and then paint. The lines of one coat add up. */
 export function largestArea(causes: LineDraft[]): TakeOff | undefined {
+  const coats = [...groupBy(causes, line => line.serviceCode).values()];
   return fromRelatedWork(
-    Math.max(0, ...quantitiesIn('m2', causes)),
+    Math.max(0, ...coats.map(totalQuantity)),
     hasAssumedSize(causes),
   );
 }
@@ -73,7 +64,7 @@ export function skirtingAround(
   floors: LineDraft[],
   measureRoom: MeasureRoom,
 ): TakeOff {
-  const newFloor = sumAmounts(quantitiesIn('m2', floors));
+  const newFloor = totalQuantity(floors);
   const share = roundHalfUp(
     newFloor / measureRoom({ measure: 'floor' }).quantity,
     2,

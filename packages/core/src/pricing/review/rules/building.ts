@@ -1,13 +1,5 @@
-import { largestArea, sameArea, type CompanionRule } from './CompanionRule';
+import type { CompanionRule } from './CompanionRule';
 
-const FACADE_COATS = [
-  'facade-render',
-  'lime-render',
-  'facade-painting',
-  'facade-repointing',
-];
-export const PITCHED_ROOFS = ['tile-roof', 'plain-tile-roof', 'slate-roof'];
-const METAL_ROOFS = ['zinc-roof', 'steel-roof'];
 const BOILERS = [
   'gas-boiler',
   'oil-boiler',
@@ -17,7 +9,7 @@ const BOILERS = [
 ];
 const WET_HEAT_PUMPS = ['air-water-heat-pump', 'ground-source-heat-pump'];
 
-const NEW_WINDOWS = [
+export const NEW_WINDOWS = [
   'pvc-window',
   'aluminium-window',
   'timber-window',
@@ -29,7 +21,12 @@ const NEW_WINDOWS = [
   'timber-french-window',
 ];
 
-/** These look at the whole project: one scaffold or ventilation system serves every room. */
+export const WALL_INSULATIONS = [
+  'external-wall-insulation',
+  'clad-wall-insulation',
+  'internal-wall-insulation',
+];
+
 export const BUILDING_RULES: CompanionRule[] = [
   {
     when: [
@@ -46,82 +43,7 @@ export const BUILDING_RULES: CompanionRule[] = [
     },
   },
   {
-    when: [
-      ...FACADE_COATS,
-      'facade-renovation',
-      'timber-cladding',
-      'composite-cladding',
-      'clad-wall-insulation',
-      'facade-blasting',
-      'external-wall-insulation',
-    ],
-    suggest: 'scaffolding',
-    quantity: largestArea,
-    reason: {
-      en: 'Work on a facade is priced without its scaffolding.',
-      fr: 'Les travaux de façade sont chiffrés sans échafaudage.',
-    },
-  },
-  {
-    when: [
-      ...PITCHED_ROOFS,
-      ...METAL_ROOFS,
-      'roof-overhaul',
-      'reroof',
-      'sarking-insulation',
-      'asbestos-roof-removal',
-    ],
-    suggest: 'scaffolding',
-    reason: {
-      en: 'Roofers need scaffolding and edge protection, which their prices leave out.',
-      fr: 'La couverture demande un échafaudage et des garde-corps, non compris dans son prix.',
-    },
-  },
-  {
-    when: FACADE_COATS,
-    suggest: 'facade-cleaning',
-    unless: ['facade-blasting', 'remove-plaster'],
-    quantity: largestArea,
-    reason: {
-      en: 'A new coat only holds on a clean wall.',
-      fr: 'Un nouveau revêtement ne tient que sur un mur propre.',
-    },
-  },
-  {
-    when: [...PITCHED_ROOFS, ...METAL_ROOFS],
-    suggest: 'strip-roof',
-    unless: ['asbestos-roof-removal'],
-    quantity: sameArea,
-    reason: {
-      en: 'The new covering is priced on a bare roof.',
-      fr: 'La nouvelle couverture est chiffrée sur un toit déjà découvert.',
-    },
-  },
-  {
-    when: PITCHED_ROOFS,
-    suggest: 'roof-underlay',
-    quantity: sameArea,
-    reason: {
-      en: 'An underlay can only be laid while the roof is stripped.',
-      fr: 'L’écran de sous-toiture ne se pose que lorsque le toit est découvert.',
-    },
-  },
-  {
-    when: [...PITCHED_ROOFS, ...METAL_ROOFS, 'reroof'],
-    suggest: 'zinc-gutter',
-    unless: ['pvc-gutter', 'aluminium-gutter'],
-    reason: {
-      en: 'Gutters are usually renewed with the roof, while the scaffolding is up.',
-      fr: 'Les gouttières se changent en général avec la toiture, tant que l’échafaudage est là.',
-    },
-  },
-  {
-    when: [
-      ...NEW_WINDOWS,
-      'external-wall-insulation',
-      'clad-wall-insulation',
-      'internal-wall-insulation',
-    ],
+    when: [...NEW_WINDOWS, ...WALL_INSULATIONS],
     suggest: 'humidity-ventilation',
     unless: [
       'extract-ventilation',

@@ -1,6 +1,6 @@
 import {
   largestArea,
-  sameArea,
+  sameQuantity,
   skirtingAround,
   type CompanionRule,
 } from './CompanionRule';
@@ -15,14 +15,14 @@ export const TILED_FLOORS = [
   'floor-tiling-labour',
   'pattern-tiling-labour',
 ];
-const FLOATING_FLOORS = ['laminate-floor', 'engineered-wood-floor'];
+export const FLOATING_FLOORS = ['laminate-floor', 'engineered-wood-floor'];
 const BOARD_FLOORS = [
   ...FLOATING_FLOORS,
   'solid-wood-floor',
   'herringbone-floor',
   'cork-floor',
 ];
-const SOFT_FLOORS = [
+export const SOFT_FLOORS = [
   'vinyl-floor',
   'sheet-vinyl-floor',
   'linoleum-floor',
@@ -51,6 +51,16 @@ const BARE_FLOOR = [
   'concrete-slab',
 ];
 
+const NEW_WALL_FACES = [
+  'internal-wall-insulation',
+  'acoustic-wall-insulation',
+  'wall-lining',
+  'bonded-wall-lining',
+  'plastering',
+  'skim-coat',
+];
+const SMOOTH_WALLS = [...NEW_WALL_FACES, 'glass-fibre-lining'];
+
 const OLD_FLOOR_REASON = {
   en: 'The old floor has to come up first, unless it is sound enough to lay over.',
   fr: 'L’ancien sol doit d’abord être déposé, sauf s’il est assez sain pour être recouvert.',
@@ -61,26 +71,17 @@ export const FINISH_RULES: CompanionRule[] = [
     when: TILED_FLOORS,
     suggest: 'remove-floor-tiles',
     unless: BARE_FLOOR,
-    quantity: sameArea,
+    quantity: sameQuantity,
     reason: OLD_FLOOR_REASON,
   },
   {
     when: [...BOARD_FLOORS, ...SOFT_FLOORS],
     suggest: 'remove-soft-floor',
     unless: BARE_FLOOR,
-    quantity: sameArea,
+    quantity: sameQuantity,
     reason: OLD_FLOOR_REASON,
   },
-  {
-    when: FLOOR_COVERINGS,
-    suggest: 'floor-levelling',
-    unless: ['cement-screed', 'liquid-screed', 'dry-screed', 'subfloor-boards'],
-    quantity: sameArea,
-    reason: {
-      en: 'A new floor needs a flat base, and an old one rarely is.',
-      fr: 'Un sol neuf demande un support plan, ce qui est rare en rénovation.',
-    },
-  },
+  // Before levelling, which a screed makes needless.
   {
     when: [
       'wet-underfloor-heating',
@@ -96,9 +97,19 @@ export const FINISH_RULES: CompanionRule[] = [
     },
   },
   {
+    when: FLOOR_COVERINGS,
+    suggest: 'floor-levelling',
+    unless: ['cement-screed', 'liquid-screed', 'dry-screed', 'subfloor-boards'],
+    quantity: sameQuantity,
+    reason: {
+      en: 'A new floor needs a flat base, and an old one rarely is.',
+      fr: 'Un sol neuf demande un support plan, ce qui est rare en rénovation.',
+    },
+  },
+  {
     when: FLOATING_FLOORS,
     suggest: 'floor-underlay',
-    quantity: sameArea,
+    quantity: sameQuantity,
     reason: {
       en: 'A floating floor is laid on an underlay, which its price leaves out.',
       fr: 'Un sol flottant se pose sur une sous-couche, non comprise dans son prix.',
@@ -119,7 +130,7 @@ export const FINISH_RULES: CompanionRule[] = [
     onlyIn: 'bathroom',
     suggest: 'remove-wall-tiles',
     unless: ['wall-lining', 'remove-plaster'],
-    quantity: sameArea,
+    quantity: sameQuantity,
     reason: {
       en: 'The old wall tiles have to come off before new ones go on.',
       fr: 'L’ancienne faïence doit être déposée avant la pose de la nouvelle.',
@@ -133,7 +144,7 @@ export const FINISH_RULES: CompanionRule[] = [
       'decorative-plaster',
     ],
     suggest: 'wall-preparation',
-    unless: ['skim-coat', 'glass-fibre-lining', 'wall-lining'],
+    unless: SMOOTH_WALLS,
     quantity: largestArea,
     reason: {
       en: 'The finish is priced on sound walls. Old ones need filling and smoothing.',
@@ -143,7 +154,7 @@ export const FINISH_RULES: CompanionRule[] = [
   {
     when: ['paint-walls-ceiling', 'strip-wallpaper'],
     suggest: 'wall-preparation',
-    unless: ['skim-coat', 'glass-fibre-lining', 'wall-lining'],
+    unless: SMOOTH_WALLS,
     reason: {
       en: 'Old walls need filling and smoothing before they are painted.',
       fr: 'Des murs anciens sont à reboucher et à lisser avant peinture.',
@@ -153,19 +164,14 @@ export const FINISH_RULES: CompanionRule[] = [
     when: ['paint-ceiling'],
     suggest: 'ceiling-preparation',
     unless: ['suspended-ceiling'],
-    quantity: sameArea,
+    quantity: sameQuantity,
     reason: {
       en: 'The paint is priced on a sound ceiling. Cracks and flaking need mending first.',
       fr: 'La peinture est chiffrée sur plafond sain. Fissures et écailles sont à reprendre avant.',
     },
   },
   {
-    when: [
-      'internal-wall-insulation',
-      'acoustic-wall-insulation',
-      'wall-lining',
-      'skim-coat',
-    ],
+    when: NEW_WALL_FACES,
     suggest: 'paint-walls',
     unless: ['paint-walls-ceiling', 'primer-coat', 'wallpaper', 'wall-tiling'],
     quantity: largestArea,

@@ -1,4 +1,4 @@
-import { sameCount, type CompanionRule } from './CompanionRule';
+import { sameQuantity, type CompanionRule } from './CompanionRule';
 
 export const BATHS = [
   'bath',
@@ -35,26 +35,26 @@ export const FITTING_RULES: CompanionRule[] = [
     when: [...OPEN_SHOWERS, 'complete-walk-in-shower', 'shower-cubicle'],
     suggest: 'remove-shower',
     unless: ['remove-bath'],
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: OLD_FITTING_REASON,
   },
   {
     when: BATHS,
     suggest: 'remove-bath',
     unless: ['remove-shower'],
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: OLD_FITTING_REASON,
   },
   {
     when: BASINS,
     suggest: 'remove-basin',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: OLD_FITTING_REASON,
   },
   {
     when: ['toilet', 'wall-hung-toilet', 'shower-toilet'],
     suggest: 'remove-toilet',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: OLD_FITTING_REASON,
   },
   {
@@ -79,7 +79,7 @@ export const FITTING_RULES: CompanionRule[] = [
   {
     when: OPEN_SHOWERS,
     suggest: 'shower-screen',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: {
       en: 'The shower is priced without its screen.',
       fr: 'La douche est chiffrée sans sa paroi.',
@@ -88,25 +88,25 @@ export const FITTING_RULES: CompanionRule[] = [
   {
     when: OPEN_SHOWERS,
     suggest: 'shower-mixer',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: NO_TAP_REASON,
   },
   {
     when: BATHS,
     suggest: 'bath-mixer',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: NO_TAP_REASON,
   },
   {
     when: BASINS,
     suggest: 'basin-tap',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: NO_TAP_REASON,
   },
   {
     when: ['kitchen-sink'],
     suggest: 'kitchen-tap',
-    quantity: sameCount,
+    quantity: sameQuantity,
     reason: NO_TAP_REASON,
   },
   {
