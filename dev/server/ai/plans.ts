@@ -16,11 +16,10 @@ export function answerPlans(task: AiTask): WorkAnswer {
 export function answerDescribe(task: AiTask): unknown {
   const hasInvalidItem = /invalid/i.test(promptLine(task, 'Note'));
   return {
-    services:
-      promptLine(task, 'Usual').match(/(?<=: |\), )[a-z0-9-]+(?= \()/g) ?? [],
+    add: [],
+    remove: [],
     otherItems: hasInvalidItem
       ? [{ label: 'Unreadable item', quantity: -1, unit: 'm2' }]
       : [],
-    purpose: '',
   };
 }

@@ -50,9 +50,11 @@ async function selectWork(
   if (isFilledElsewhere) {
     return NOTHING;
   }
-  const selection = await askForItems(brief, shortlist, tools).catch(
-    nothingIfNoModel,
-  );
+  const hasChoiceToMake =
+    Boolean(brief.zone?.note) || shortlist.usual.length === 0;
+  const selection = hasChoiceToMake
+    ? await askForItems(brief, shortlist, tools).catch(nothingIfNoModel)
+    : NOTHING;
   if (selection.services.length + selection.otherItems.length > 0) {
     return selection;
   }
@@ -89,7 +91,7 @@ function toItems(
   );
 }
 
-/** The model chooses the work. Our code measures it and words the description. */
+/** The model fits the usual work to the note. Our code measures it and words the description. */
 export async function describePackage(
   brief: Brief,
   tools: Tools,
@@ -102,7 +104,7 @@ export async function describePackage(
   );
   const description = writeDescription(brief, {
     trade,
-    purpose: selection.purpose,
+
     items: [...brief.kept, ...items],
   });
   return {

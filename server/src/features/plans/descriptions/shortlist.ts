@@ -1,5 +1,6 @@
 import {
   foldText,
+  partsOf,
   templateServices,
   TRADE_NAMES,
   TRADES,
@@ -8,18 +9,22 @@ import {
   type TemplateService,
   type Trade,
 } from '@aplomb/core';
+import { roomTypeOf } from '../labels/roomWords';
+import { noteClauses } from '../noteClauses';
 import type { Brief } from './loadBrief';
 
 export interface Shortlist {
   trade: Trade;
   /** What such a package holds when nothing more is known. */
   usual: Service[];
-  /** What a model may choose besides. */
-  others: Service[];
+  /** What the note mentions, and a model may therefore add or take out. */
+  addable: Service[];
+  removable: Service[];
 }
 
-const MOST_OTHERS = 8;
-const SEARCH_DEPTH = 60;
+/** It only says where, and would be found as a bath. */
+const BATHROOM = /bathrooms?|salles? de bains?/gi;
+const FEWEST_PARTS_OF_BUNDLE = 4;
 
 /** What a trade most often comes for, in a room whose templates do not call on it. */
 const STAPLES: Partial<Record<Trade, string[]>> = {
@@ -44,11 +49,29 @@ const STAPLES: Partial<Record<Trade, string[]>> = {
   outdoor: ['timber-deck'],
 };
 
-function distinct(services: Service[]): Service[] {
-  return services.filter(
-    (service, index) =>
-      services.findIndex(({ code }) => code === service.code) === index,
+/** Labour alone and all-in prices would overlap the package's other items. */
+function isPlainItem({ code, unit }: Service): boolean {
+  return (
+    unit !== 'hour' &&
+    !code.endsWith('-labour') &&
+    partsOf(code).length < FEWEST_PARTS_OF_BUNDLE
   );
+}
+
+/** For each clause of the note that is not about another room, the trade's services that it names. */
+function mentionsOf(
+  trade: Trade,
+  { zone }: Brief,
+  search: BookSearch,
+): Service[][] {
+  return noteClauses(zone?.note)
+    .filter(clause => [undefined, zone?.roomType].includes(roomTypeOf(clause)))
+    .map(clause =>
+      search
+        .mentionedIn(clause.replace(BATHROOM, ''))
+        .map(({ service }) => service)
+        .filter(service => service.trade === trade && isPlainItem(service)),
+    );
 }
 
 function tradeNamed(name: string): Trade | undefined {
@@ -91,18 +114,21 @@ function servicesOfTrade(
 
 /** A package named after a trade gets that trade's work. Any other name is looked up in the book. */
 export function shortlistFor(brief: Brief, search: BookSearch): Shortlist {
-  const { workPackage, zone } = brief;
+  const { workPackage } = brief;
   const namedTrade = tradeNamed(workPackage.name);
   const [match] = namedTrade ? [] : search.find(workPackage.name);
   const trade = namedTrade ?? match?.trade ?? workPackage.trade ?? 'other';
-  const [likeliest = [], ...lessLikely] = servicesOfTrade(trade, brief);
+  const [likeliest = []] = servicesOfTrade(trade, brief);
   const isOneJob = match && !likeliest.some(({ code }) => code === match.code);
   const usual = isOneJob ? [match] : likeliest;
-  const mentioned = search
-    .shortlist(`${workPackage.name} ${zone?.note ?? ''}`, SEARCH_DEPTH)
-    .filter(service => service.trade === trade);
-  const others = distinct([...usual, ...mentioned, ...lessLikely.flat()]).slice(
-    usual.length,
-  );
-  return { trade, usual, others: others.slice(0, MOST_OTHERS) };
+  const mentions = mentionsOf(trade, brief, search);
+  const isAmong = (services: Service[], { code }: Service): boolean =>
+    services.some(service => service.code === code);
+  const nearest = new Set(mentions.flatMap(services => services.slice(0, 1)));
+  return {
+    trade,
+    usual,
+    addable: [...nearest].filter(service => !isAmong(usual, service)),
+    removable: usual.filter(service => isAmong(mentions.flat(), service)),
+  };
 }

@@ -4,7 +4,7 @@ import { WORKMANSHIP } from './workmanship';
 
 interface Contents {
   trade: Trade;
-  purpose?: string;
+
   items: LineDraft[];
 }
 
@@ -46,7 +46,7 @@ const WORDS: Translated<typeof ENGLISH> = {
 /** The book ends a description with what that price leaves out, which another item may well supply. */
 const EXCLUSION = /(?<=\.) (?=Excludes |Hors )/;
 
-/** A name or a model's sentence must not bring headings or bold type of its own. */
+/** A name must not bring headings or bold type of its own. */
 function asText(text: string): string {
   return text
     .replace(/[\r\n]+/g, ' ')
@@ -56,7 +56,7 @@ function asText(text: string): string {
 
 export function writeDescription(
   { zone, neighbours, pricing }: Brief,
-  { trade, purpose, items }: Contents,
+  { trade, items }: Contents,
 ): string {
   const words = WORDS[pricing.language];
   const aboutEach = (
@@ -72,7 +72,6 @@ export function writeDescription(
 
   const sections = {
     [words.scope]: [
-      purpose && asText(purpose),
       zone && `${words.place}${words.colon}${asText(zone.name)}.`,
       ...aboutEach(item => item.description.split(EXCLUSION)[0]),
     ],

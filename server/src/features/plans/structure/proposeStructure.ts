@@ -14,6 +14,7 @@ import type { OptionalModel } from '../../../shared/ai/OptionalModel';
 import { findArea } from '../labels/areas';
 import { nameKey, type PlanRoom } from '../labels/rooms';
 import { isStorage, roomTypeOf } from '../labels/roomWords';
+import { noteClauses } from '../noteClauses';
 import {
   askForWork,
   type NotedPlans,
@@ -29,7 +30,6 @@ interface RoomWork {
 }
 
 const USUAL: WorkAnswer = { zones: [], otherRooms: 'renovate' };
-const CLAUSE_ENDS = /[;\n]|[.,](?!\d| ?ft)| (?:and|et) /i;
 
 function wholeHome(language: Language): PlanRoom {
   return { name: ROOM_NAMES.home[language], roomType: 'home' };
@@ -58,14 +58,21 @@ function roomsMeant(named: PlanRoom, rooms: PlanRoom[]): PlanRoom[] {
   );
 }
 
+function isNoted({ name, roomType }: PlanRoom, note: string): boolean {
+  return noteClauses(note).some(clause =>
+    roomType === 'other'
+      ? nameKey(clause).includes(nameKey(name))
+      : roomType === 'home' || roomType === roomTypeOf(clause),
+  );
+}
+
 /** The model's area counts only where the note gives that figure for such a room. */
 function notedArea(
   { roomType }: PlanRoom,
   { areaM2 }: Work,
   note: string,
 ): number | undefined {
-  return note
-    .split(CLAUSE_ENDS)
+  return noteClauses(note)
     .filter(clause => (roomTypeOf(clause) ?? 'home') === roomType)
     .map(findArea)
     .find(
@@ -131,7 +138,9 @@ function assignWork(
   );
   for (const { room, work } of named) {
     const meant = roomsMeant(room, rooms);
-    for (const each of meant.length > 0 ? meant : [room]) {
+    const isNew =
+      meant.length === 0 && (rooms.length === 0 || isNoted(room, note));
+    for (const each of isNew ? [room] : meant) {
       assigned.set(nameKey(each.name), { room: each, work });
     }
   }

@@ -119,6 +119,12 @@ describe('a model', () => {
     ]);
   });
 
+  it('cannot add a room that neither the plans nor the note name', async () => {
+    modelNames({ name: 'Study', trades: ['windows'] });
+
+    expect((await propose({ note: 'Repaint it all' })).zones).toHaveLength(5);
+  });
+
   it('cannot change an area that was read', async () => {
     modelNames({ name: 'Kitchen', areaM2: 30 });
 
