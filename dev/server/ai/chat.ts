@@ -34,12 +34,6 @@ const WISHES_BY_WORDS: [RegExp, ...unknown[]][] = [
   [/test invalid/, 'smoke alarm', { quantity: -1 }],
 ];
 
-/** The user's words, which the prompt quotes on its last line. */
-function requestOf(task: AiTask): string {
-  const prompt = task.messages.at(-1)?.text ?? '';
-  return JSON.parse(/^Request: (.*)$/m.exec(prompt)?.[1] ?? '""');
-}
-
 async function wait(milliseconds: number, signal: AbortSignal): Promise<void> {
   try {
     await sleep(milliseconds, undefined, { signal });
@@ -50,7 +44,16 @@ async function wait(milliseconds: number, signal: AbortSignal): Promise<void> {
 
 /** Canned answers, chosen by the words of the request. "test slow", "test timeout" and "test invalid" do as they say. */
 export async function answerChat(task: AiTask): Promise<unknown> {
-  const request = requestOf(task);
+  const prompt = task.messages.at(-1)?.text ?? '';
+  const quoted = /^Request: (.*)$/m.exec(prompt)?.[1];
+  if (!quoted) {
+    // The other prompts ask for advice, or for a code from a shortlist whose best comes first.
+    return {
+      advice: null,
+      code: /^[a-z-]+(?=:)/.exec(prompt)?.[0] ?? 'not-work',
+    };
+  }
+  const request: string = JSON.parse(quoted);
   const text = foldText(request);
   const lastMessage = foldText(request.split('\n').at(-1) ?? '');
   if (lastMessage.includes('test timeout')) {

@@ -5,7 +5,7 @@ import { languageSchema } from '../vocabulary';
 
 export const chatRequestSchema = z.object({
   projectId: idSchema,
-  messages: z.array(chatTurnSchema).min(1),
+  messages: z.array(chatTurnSchema).refine(turns => turns.some(({ role, text }) => role === 'user' && text.trim()), 'There is no message to answer.'),
   language: languageSchema.optional(),
 });
 export type ChatRequest = z.infer<typeof chatRequestSchema>;

@@ -30,6 +30,9 @@ const STOP_WORDS = new Set(
 const GENERAL_WORD =
   /^(add|extra|fit|install|lay|new|old|put|replac|ajout|ancien|mettre|nouv|pos|remplac)(e|er|es|ing|ation|ement|eau|elle)?[sx]?$/;
 
+/** As separate words, this would be found in "air-to-water" too. */
+const AIR_TO_AIR = /\bair\W(to\W)?air\b/g;
+
 const SHORTEST_WORD_WITH_TYPO = 5;
 
 /** Rounds to one typo, and to two from seven letters. */
@@ -61,7 +64,10 @@ function toSingular(word: string): string {
 
 /** On its own, "par" is the start of "parquet" and no stop word. */
 function splitWords(text: string): string[] {
-  const words = foldText(text).match(/[a-z0-9]+/g) ?? [];
+  const words =
+    foldText(text)
+      .replace(AIR_TO_AIR, 'airair')
+      .match(/[a-z0-9]+/g) ?? [];
   const tellingWords = words.filter(word => !STOP_WORDS.has(word));
   return tellingWords.length > 0 ? tellingWords : words;
 }
@@ -166,7 +172,9 @@ export class BookSearch {
             ),
         };
       })
-      .sort((a, b) => b.score - a.score);
+      .sort(
+        (a, b) => Number(b.isExact) - Number(a.isExact) || b.score - a.score,
+      );
   }
 
   private search(query: string, options: SearchOptions): Service[] {

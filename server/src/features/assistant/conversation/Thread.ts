@@ -22,7 +22,7 @@ const NOT_SURE = /not sure|don't know|no idea|sais pas|aucune idee/;
 /** A longer answer may say more than was asked, so the model reads it too. */
 const WORDS_IN_A_PLAIN_ANSWER = 5;
 
-/** With the instructions and the shortlist, this fits a context of 8,192 tokens. */
+/** With the instructions and the answer, this fits a context of 8,192 tokens. */
 const REQUEST_CHARACTERS = 6_000;
 
 function toExchange(turn: ChatTurn, before?: ChatTurn): Exchange {
@@ -53,11 +53,21 @@ function isPlainAnswer({ turn, answer }: Exchange): boolean {
   );
 }
 
+function textOf(exchanges: Exchange[]): string {
+  return exchanges
+    .filter(exchange => !isPlainAnswer(exchange))
+    .map(({ turn }) => withCorrections(turn.text))
+    .join('\n');
+}
+
 /**
  * The messages of a chat, as the request in hand and what came before it.
  * A request stays in hand for as long as the assistant replies to it with a question.
  */
 export class Thread {
+  /** What the model has to read: the request, without the answers that code has read. */
+  readonly requestText: string;
+  readonly earlierText: string;
   private readonly earlier: Exchange[];
   private readonly request: Exchange[];
 
@@ -71,21 +81,8 @@ export class Thread {
     );
     this.earlier = exchanges.slice(0, start);
     this.request = exchanges.slice(start);
-  }
-
-  /** What the model has to read: the request, without the answers that code has read. */
-  get requestText(): string {
-    return this.request
-      .filter(exchange => !isPlainAnswer(exchange))
-      .map(({ turn }) => withCorrections(turn.text))
-      .join('\n')
-      .slice(-REQUEST_CHARACTERS);
-  }
-
-  get earlierTexts(): string[] {
-    return this.earlier
-      .filter(exchange => !isPlainAnswer(exchange))
-      .map(({ turn }) => withCorrections(turn.text));
+    this.earlierText = textOf(this.earlier);
+    this.requestText = textOf(this.request).slice(-REQUEST_CHARACTERS);
   }
 
   get source(): LineSource {

@@ -1,13 +1,15 @@
 import {
   Formatter,
   givenArea,
+  proposalSchema,
   type ChatReply,
   type Language,
   type Proposal,
   type Room,
 } from '@aplomb/core';
+import { readItems } from '../../../shared/ai/readAnswer';
 import type { Understanding } from '../model/understandRequest';
-import { hasWork, type Job } from '../work/Job';
+import { hasWork } from '../work/Job';
 import { proposeWork, type ProposedWork } from '../work/proposeWork';
 import { nextQuestion, withAnswers } from './askQuestions';
 import type { Conversation } from './loadConversation';
@@ -19,6 +21,9 @@ const NAMES_IN_A_LIST = 5;
 
 /** The phone sends the reply back as a turn, which has a limit. */
 const REPLY_CHARACTERS = 3_000;
+
+/** The phone stores a reply as one record, which has a limit too. */
+const PROPOSALS_PER_REPLY = 200;
 
 function listOf(names: string[]): string {
   const distinct = [...new Set(names)];
@@ -34,7 +39,11 @@ function describeRoom(room: Room, language: Language): string {
     : room.name;
 }
 
-function describeWork(work: ProposedWork, language: Language): string {
+function describeWork(
+  work: ProposedWork,
+  skipped: string[],
+  language: Language,
+): string {
   const wording = WORDING[language];
   const labelsOf = (lines: Proposal[]): string =>
     listOf(lines.map(line => line.label));
@@ -53,20 +62,27 @@ function describeWork(work: ProposedWork, language: Language): string {
     companions && wording.companions(companions),
     unlisted && wording.unlisted(unlisted),
     repeats && wording.repeats(repeats),
+    skipped.length > 0 && wording.skipped(listOf(skipped)),
     ...work.warnings.map(warning => warning[language]),
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-function replyToWork(jobs: Job[], conversation: Conversation): Content {
+function replyToWork(
+  { jobs, skipped, unreadableCount }: Understanding,
+  conversation: Conversation,
+): Content {
   const { language } = conversation.pricing;
+  const { anythingElse, thereIsMore } = WORDING[language];
   const work = proposeWork(jobs, conversation.soFar, conversation);
+  const valid = readItems(proposalSchema, work.proposals);
   return {
-    text: describeWork(work, language),
-    proposedItems: work.proposals,
+    text: describeWork(work, skipped, language),
+    proposedItems: valid.items.slice(0, PROPOSALS_PER_REPLY),
     followUp:
-      work.proposals.length > 0 ? WORDING[language].anythingElse : undefined,
+      valid.items.length > PROPOSALS_PER_REPLY ? thereIsMore : anythingElse,
+    unreadableCount: unreadableCount + valid.unreadableCount,
   };
 }
 
@@ -106,10 +122,8 @@ function chooseContent(
   }
   // The request is read again after each question, so its unreadable items are counted at the end.
   return (
-    nextQuestion(jobs, conversation) ?? {
-      ...replyToWork(jobs, conversation),
-      unreadableCount,
-    }
+    nextQuestion(jobs, conversation) ??
+    replyToWork({ ...understanding, jobs }, conversation)
   );
 }
 

@@ -22,7 +22,7 @@ export async function loadConversation(
   const stored = await requireProject(context.db, ownerId, projectId);
   const thread = new Thread(messages);
   const project = { ...stored, site: { ...stored.site, ...thread.site } };
-  const texts = [...thread.earlierTexts, thread.requestText];
+  const texts = [thread.earlierText, thread.requestText];
   const [soFar, pricing] = await Promise.all([
     loadWorkSoFar(context.db, ownerId, projectId),
     loadPricingContext(

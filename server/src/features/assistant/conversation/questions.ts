@@ -82,7 +82,7 @@ const SIZE: Question = {
 const LIFT: Question = {
   about: 'site',
   text: { en: 'Is there a lift?', fr: 'Y a-t-il un ascenseur\u00a0?' },
-  isOpen: (_, { site }) => site?.hasLift === undefined,
+  isOpen: (_, { site }) => Boolean(site?.floor) && site?.hasLift === undefined,
   quickReplies: () => [
     { en: 'Yes', fr: 'Oui' },
     { en: 'No lift', fr: 'Pas d’ascenseur' },

@@ -26,7 +26,14 @@ interface Meaning {
   keptPart?: RoomPartName;
   chosen?: ChosenService;
   unlisted?: UnlistedWork;
+  skipped?: string;
   isUnreadable?: boolean;
+}
+
+interface JobReading {
+  job: Job;
+  skipped: string[];
+  unreadableCount: number;
 }
 
 /** The one fitting that shares its name with a room. */
@@ -66,11 +73,7 @@ export class JobReader {
     private readonly ask: AskModel,
   ) {}
 
-  async read({
-    room,
-    scope,
-    wishes,
-  }: PlacedNote): Promise<{ job: Job; unreadableCount: number }> {
+  async read({ room, scope, wishes }: PlacedNote): Promise<JobReading> {
     const { requestText } = this.conversation.thread;
     const meanings = await Promise.all(
       tidyWishes(wishes, this.search).map(wish => this.interpret(wish, room)),
@@ -87,6 +90,7 @@ export class JobReader {
         listed: withStatedQuantities(chosen, room, requestText),
         unlisted: meanings.flatMap(meaning => meaning.unlisted ?? []),
       },
+      skipped: meanings.flatMap(meaning => meaning.skipped ?? []),
       unreadableCount: meanings.filter(meaning => meaning.isUnreadable).length,
     };
   }
@@ -126,6 +130,6 @@ export class JobReader {
       book,
       MEANINGS_IN_ROOM[roomType]?.[code] ?? code,
     );
-    return { chosen: service && { wish, service } };
+    return service ? { chosen: { wish, service } } : { skipped: wish };
   }
 }

@@ -1,8 +1,7 @@
 import type { Language } from '@aplomb/core';
 import type { AiMessage, AiTask } from '../../../shared/ai/AiClient';
+import { LANGUAGE_NAMES } from '../../../shared/ai/OptionalModel';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
-
-const LANGUAGE_NAMES = { en: 'English', fr: 'French' };
 
 export type Prompt = Pick<AiTask, 'messages' | 'schema' | 'maxTokens'>;
 export type AskModel = (prompt: Prompt) => Promise<unknown>;

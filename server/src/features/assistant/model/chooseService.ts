@@ -1,4 +1,4 @@
-import type { BookSearch, Language } from '@aplomb/core';
+import { foldText, type BookSearch, type Language } from '@aplomb/core';
 import { z } from 'zod';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import { toWireSchema } from '../../../shared/ai/toWireSchema';
@@ -9,6 +9,10 @@ export const OTHER_WORK = 'other-work';
 export const NOT_WORK = 'not-work';
 
 const ANSWER_TOKENS = 40;
+
+/** A rendering's furniture is part of its look, but not of the estimate. */
+const FURNITURE =
+  /^(?!.*(prote|built.in|fitted|sur mesure)).*\b(furniture|mobilier)\b/;
 
 const CHOICE_INSTRUCTIONS = instructions(
   `Give the code of the service that the client wants, as compact JSON. If they want something else built, fitted or repaired, the code is ${OTHER_WORK}. If it is not building work, the code is ${NOT_WORK}.`,
@@ -44,6 +48,9 @@ export async function chooseService(
   search: BookSearch,
   ask: AskModel,
 ): Promise<string | undefined> {
+  if (FURNITURE.test(foldText(wish))) {
+    return NOT_WORK;
+  }
   const shortlist = shortlistServices(wish, search);
   if (shortlist[0]?.isExact) {
     return shortlist[0].service.code;

@@ -20,6 +20,9 @@ const ROOMS_SHOWN = 30;
 const ANSWER_TOKENS = 800;
 const ALWAYS_ON_OFFER = ['whole home', 'outdoors', 'toilet', 'other room'];
 
+const ASKING_THE_PRICE =
+  /\b(how much|cost|price|estimate|combien|coute?|prix|devis|chiffre[rz]|estime[rz])\b/;
+
 const wishSchema = z.string().trim().min(1);
 const noteSchema = z.object({
   room: z.string().trim().min(1).max(120),
@@ -81,12 +84,17 @@ function roomsOnOffer({ soFar, thread }: Conversation): {
   };
 }
 
-/** A small model often stops after the first room, unless the schema asks for more. */
-function countMeasuredRooms(request: string): number {
+/** A small model stops after the first room, or takes "how much?" for small talk, unless the schema asks for more. */
+function fewestRooms({
+  thread: { requestText: request },
+  source,
+}: Conversation): number {
+  const isAskingForWork =
+    source !== 'assistant' || ASKING_THE_PRICE.test(foldText(request));
   const rooms = readFigures(request)
     .filter(({ areaOf }) => areaOf && areaOf !== WHOLE_HOME)
     .map(({ areaOf, value }) => `${areaOf?.id} ${value}`);
-  return new Set(rooms).size;
+  return Math.max(new Set(rooms).size, isAskingForWork ? 1 : 0);
 }
 
 /** What changes least comes first, for the model server's cache. */
@@ -134,9 +142,7 @@ export async function noteWishes(
     ],
     schema: toWireSchema(
       answerSchema.extend({
-        rooms: z
-          .array(wireNote)
-          .min(countMeasuredRooms(conversation.thread.requestText)),
+        rooms: z.array(wireNote).min(fewestRooms(conversation)),
       }),
     ),
     maxTokens: ANSWER_TOKENS,

@@ -8,19 +8,21 @@ import {
 } from '../text/readFigures';
 import { readCeilingHeight } from '../text/readSite';
 import { isAskingToRedo } from '../text/readWish';
-import {
-  kindOf,
-  ROOM_KINDS,
-  WHOLE_HOME,
-  type RoomKind,
-} from '../text/roomKinds';
+import { kindOf, ROOM_KINDS, type RoomKind } from '../text/roomKinds';
 import type { RoomNote } from './noteWishes';
+
+/** Leaves space for a number within the limit of a room's name. */
+const NAME_STEM_CHARACTERS = 110;
 
 export interface PlacedNote {
   room: Room;
   /** As code reads it in the request. */
   scope?: WorkScope;
   wishes: string[];
+}
+
+function isIndoorRoom({ roomType }: Pick<Room, 'roomType'>): boolean {
+  return roomType !== 'home' && roomType !== 'outdoor';
 }
 
 /** One of the project's rooms where there is one, so that lines land in its zone. */
@@ -60,7 +62,7 @@ function withEarlierSize(room: Room, earlierFigures: Figure[]): Room {
 }
 
 function anotherRoomLike({ name, roomType }: Room, takenNames: string[]): Room {
-  const stem = name.replace(/ \d+$/, '');
+  const stem = name.replace(/ \d+$/, '').slice(0, NAME_STEM_CHARACTERS);
   let number = 2;
   while (takenNames.includes(`${stem} ${number}`)) {
     number += 1;
@@ -68,52 +70,58 @@ function anotherRoomLike({ name, roomType }: Room, takenNames: string[]): Room {
   return { name: `${stem} ${number}`, roomType };
 }
 
+/** A wall between two rooms is noted under both, but comes down once. */
+function withSharedWorkOnce(notes: RoomNote[]): RoomNote[] {
+  return notes.map(note => ({
+    ...note,
+    wishes: note.wishes.filter(
+      wish =>
+        !/\b(between|entre)\b/.test(wish) ||
+        notes.find(({ wishes }) => wishes.includes(wish)) === note,
+    ),
+  }));
+}
+
+/** The whole home and its garden are redone only on the model's word: "renovating my flat" is often mere context. */
+function scopeInRequest(
+  kind: RoomKind | undefined,
+  request: string,
+): WorkScope | undefined {
+  return kind && isIndoorRoom(kind) && isAskingToRedo(kind, request)
+    ? 'renovate'
+    : undefined;
+}
+
 /** Gives each of the model's notes its room, with all that is known of its size. */
 export function placeNotes(
   notes: RoomNote[],
   conversation: Conversation,
 ): PlacedNote[] {
-  const { thread, soFar, source } = conversation;
-  const earlierFigures = thread.earlierTexts.flatMap(readFigures);
-  const heightM = readCeilingHeight(
-    [...thread.earlierTexts, thread.requestText].join('\n'),
-  );
+  const { requestText, earlierText } = conversation.thread;
+  const knownNames = conversation.soFar.rooms.map(({ name }) => name);
+  const earlierFigures = readFigures(earlierText);
+  const heightM = readCeilingHeight(`${earlierText}\n${requestText}`);
   const placed = new Map<string, PlacedNote>();
-  let figures = readFigures(thread.requestText);
+  let unusedFigures = readFigures(requestText);
 
-  for (const note of notes) {
-    const found = findRoom(
-      source === 'certificate' ? WHOLE_HOME.id : note.room,
-      conversation,
-    );
+  for (const note of withSharedWorkOnce(notes)) {
+    const found = findRoom(note.room, conversation);
     const kind = kindOf(found);
-    const area = findArea(kind, note.m2, figures);
-    figures = figures.filter(figure => figure !== area);
+    const area = findArea(kind, note.m2, unusedFigures);
+    unusedFigures = unusedFigures.filter(figure => figure !== area);
 
-    const takenNames = [
-      ...soFar.rooms.map(({ name }) => name),
-      ...placed.keys(),
-    ];
+    // A second bedroom shows itself by an area of its own, or by being called "the other bedroom".
     const isAnother = placed.has(found.name)
-      ? area !== undefined &&
-        found.roomType !== 'home' &&
-        found.roomType !== 'outdoor'
-      : takenNames.includes(found.name) &&
-        note.room === kind?.id &&
-        kind.another.test(foldText(thread.requestText));
+      ? area !== undefined && isIndoorRoom(found)
+      : knownNames.includes(found.name) &&
+        kind?.another.test(foldText(requestText));
     const room = isAnother
-      ? anotherRoomLike(found, takenNames)
+      ? anotherRoomLike(found, [...knownNames, ...placed.keys()])
       : withEarlierSize(found, earlierFigures);
     const before = placed.get(room.name);
     placed.set(room.name, {
       room: before?.room ?? { heightM, ...room, ...(area && toRoomSize(area)) },
-      scope:
-        kind &&
-        kind !== WHOLE_HOME &&
-        kind.roomType !== 'outdoor' &&
-        isAskingToRedo(kind, thread.requestText)
-          ? 'renovate'
-          : undefined,
+      scope: scopeInRequest(kind, requestText),
       wishes: [...(before?.wishes ?? []), ...note.wishes],
     });
   }

@@ -1,27 +1,16 @@
-import { UNITS, type Language } from '@aplomb/core';
+import { UNITS, type Language, type Translated } from '@aplomb/core';
+import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import { toWireSchema } from '../../../shared/ai/toWireSchema';
 import { unlistedWorkSchema, type UnlistedWork } from '../work/Job';
-import { inLanguage, instructions, type AskModel } from './Prompt';
+import type { AskModel } from './Prompt';
 
 const ANSWER_TOKENS = 200;
 
-const PRICE_INSTRUCTIONS = instructions(
-  `Price one piece of building work in France, as compact JSON. Give a label, a one-line description, a quantity, a unit (${UNITS.join(', ')}), and a low, a mid and a high price for one unit, supplied and fitted, in euros excluding VAT.`,
-  [
-    [
-      'In French: "une cabane dans un arbre"',
-      {
-        label: 'Cabane dans un arbre',
-        description: 'Plateforme, cabane en bois et échelle.',
-        quantity: 1,
-        unit: 'unit',
-        low: 1500,
-        mid: 3000,
-        high: 6000,
-      },
-    ],
-  ],
-);
+/** There is no example, because a small model copies an example's prices. */
+const RULES: Translated = {
+  en: `You price building work in France. Answer with one line of JSON: label, description (a few words), quantity, unit (${UNITS.join(', ')}), and low, mid and high: three prices for one unit, supplied and fitted, in euros excluding VAT.`,
+  fr: `Tu chiffres des travaux en France. Réponds par une ligne de JSON : label, description (quelques mots), quantity, unit (${UNITS.join(', ')}), et low, mid et high : trois prix pour une unité, fourniture et pose comprises, en euros HT.`,
+};
 
 /** The model's own prices, for work that is not in the book. Nothing if they are unreadable. */
 export async function priceUnlistedWork(
@@ -29,9 +18,11 @@ export async function priceUnlistedWork(
   language: Language,
   ask: AskModel,
 ): Promise<UnlistedWork | undefined> {
-  const text = inLanguage(language, wish);
   const answer = await ask({
-    messages: [...PRICE_INSTRUCTIONS, { role: 'user', text }],
+    messages: [
+      { role: 'system', text: RULES[language] },
+      { role: 'user', text: quoteForPrompt(wish) },
+    ],
     schema: toWireSchema(unlistedWorkSchema),
     maxTokens: ANSWER_TOKENS,
   });

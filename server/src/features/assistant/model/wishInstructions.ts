@@ -44,9 +44,10 @@ export const WISH_INSTRUCTIONS = instructions(RULES, [
   ],
   ['Request: "is matt paint better than satin?"', { rooms: [] }],
   [
-    'Request: "seagrass in the two offices, 15 and 7 m2. on second thoughts, cork"',
+    'Request: "could you do a new light in the hall and cork in the two offices, 15 and 7 m2?"',
     {
       rooms: [
+        { room: 'hall', m2: null, work: ['new light'] },
         { room: 'office', m2: 15, work: ['cork'] },
         { room: 'office', m2: 7, work: ['cork'] },
       ],

@@ -180,3 +180,9 @@ it("refuses a chat about another user's project", async () => {
 
   await expect(stranger.say('Hello')).rejects.toThrow('unknown_project');
 });
+
+it('refuses a blank message', async () => {
+  const chat = await startChat();
+
+  await expect(chat.say(' ')).rejects.toThrow('invalid_request');
+});

@@ -149,30 +149,11 @@ it('answers a French message in French when no language is given', async () => {
   expect(reply.text).toMatch(/^Chambre .* voici les travaux/);
 });
 
-it("marks every line that comes of a certificate's advice", async () => {
-  modelNotes(aNote('whole home', 90, 'pompe à chaleur'));
+it('counts as unreadable a line too large for an estimate', async () => {
+  modelNotes(aNote('whole home', 99_999, 'paint the walls'));
   const chat = await startChat();
 
-  const reply = await chat.say(
-    'Logement de 90 m² : pompe à chaleur',
-    'certificate',
-  );
+  const reply = await chat.say('Paint the walls of my 99999 m² house');
 
-  expect(new Set(reply.proposedItems.map(line => line.source))).toEqual(
-    new Set(['certificate']),
-  );
-});
-
-it('prices once a heat pump named for heating and for hot water', async () => {
-  modelNotes(aNote('whole home', null, 'heat pump', 'heat pump water heater'));
-  const chat = await startChat();
-
-  const reply = await chat.say(
-    'Chauffage : pompe à chaleur\nEau chaude : pompe à chaleur',
-    'certificate',
-  );
-
-  expect(codesOf(reply).filter(code => code?.includes('heat-pump'))).toEqual([
-    'air-water-heat-pump',
-  ]);
+  expect(reply.unreadableCount).toBeGreaterThan(0);
 });

@@ -23,7 +23,8 @@ const REDOING =
   /\b(re-?do|renovat(e|ion)|refurbish|remodel|refaire|renover)\b.*/;
 const HOLDING_BACK =
   /n't|\b(not|only|just|later|pas|juste|seulement|uniquement|plus tard)\b/;
-const KEEPING = /^(keep|leave|(on |je )?(garde|conserve))\w*/;
+const KEEPING =
+  /^(keep\w*|leave|no|not|don't|(on |je )?(garde|conserve)\w*|sans|pas d[e']|ne pas)\b/;
 
 /** What is left of a wish without its figures, its room, its site and its little words. */
 export function namedThing(wish: string): string {
