@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import type { Service } from '@aplomb/core';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Amount, Text, useFormatter } from '../../../shared/ui';
 import type { ServiceEntry } from '../domain/bookRows';
 
-interface Props {
-  entry: ServiceEntry;
-  onPress: () => void;
+interface Props extends Omit<ServiceEntry, 'kind' | 'key'> {
+  onPress: (service: Service) => void;
 }
 
-export function ServiceRow({
-  entry: { service, myPrice, isFirst, isLast },
+function PressableService({
+  service,
+  myPrice,
+  isFirst,
+  isLast,
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,7 @@ export function ServiceRow({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={() => onPress(service)}
       className={`border-x border-b border-border bg-card px-4 py-3 active:opacity-70 ${ends}`}
     >
       <View className="flex-row gap-3">
@@ -46,3 +49,5 @@ export function ServiceRow({
     </Pressable>
   );
 }
+
+export const ServiceRow = memo(PressableService);

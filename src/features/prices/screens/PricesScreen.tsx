@@ -38,7 +38,13 @@ export function PricesScreen(): ReactElement {
     return row.kind === 'trade' ? (
       <TradeRow entry={row} onPress={() => toggleTrade(row.trade)} />
     ) : (
-      <ServiceRow entry={row} onPress={() => showService(row.service)} />
+      <ServiceRow
+        service={row.service}
+        myPrice={row.myPrice}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        onPress={showService}
+      />
     );
   }
   const isBrowsing = filter === 'all' && !isSearching;
