@@ -4,9 +4,27 @@ import type { ImageEdit } from '../../../server/src/shared/ai/AiClient';
 import { ApiError } from '../../../server/src/shared/http/ApiError';
 import { drawLabel } from '../../../server/src/shared/images/drawLabel';
 
-const WALL_SHARE = 0.67;
-const SAME_SURFACE_DISTANCE = 48;
-const DEFAULT_WALL_TINT = '#c5d3e0';
+interface Picture {
+  pixels: Buffer;
+  width: number;
+  height: number;
+}
+
+type Band = [top: number, bottom: number];
+
+interface Surface {
+  /** Where it is the commonest colour. */
+  fills: Band;
+  /** Where any of it can be. */
+  reaches: Band;
+}
+
+const WALLS: Surface = { fills: [0.1, 0.5], reaches: [0, 0.81] };
+const FLOOR: Surface = { fills: [0.8, 1], reaches: [0.66, 1] };
+const SAME_HUE_GAP = 16;
+const DARKEST_SHADE = 0.78;
+const LIGHTEST_SHADE = 1.08;
+const DEFAULT_WALL_TINT = '#b0bbde';
 const WALL_TINTS = {
   'white|blanc': '#f5f2ea',
   'sand|sable|beige': '#dfcdb0',
@@ -18,7 +36,7 @@ const WALL_TINTS = {
   'grey|gray|gris': '#a9adb3',
 };
 const FLOOR_TONES = {
-  'oak|chene|herringbone|hongrie|wood|bois': '#d6aa6e',
+  'oak|chene|herringbone|hongrie|wood|bois': '#e3c48f',
   'walnut|noyer': '#6b4630',
   'concrete|beton': '#9b9b98',
   'stone|pierre|terrazzo|tiles|carrelage': '#d8d2c4',
@@ -39,25 +57,49 @@ function lastNamed(
   return mentions.sort((a, b) => b.index - a.index)[0]?.colour;
 }
 
-/** In a band of RGB rows, gives the commonest colour and its shades the new one. */
+/** The RGB rows between two heights, each a share of the picture's. */
+function rowsOf(
+  { pixels, width, height }: Picture,
+  [top, bottom]: Band,
+): Buffer {
+  const offsetAt = (share: number): number =>
+    Math.round(height * share) * width * 3;
+  return pixels.subarray(offsetAt(top), offsetAt(bottom));
+}
+
+/** Gives the surface's commonest colour, and its shadows, the new colour. */
 async function repaint(
-  band: Buffer,
-  width: number,
+  picture: Picture,
+  surface: Surface,
   hex: string,
 ): Promise<void> {
-  const raw = { width, height: band.length / 3 / width, channels: 3 } as const;
-  const { r, g, b } = (await sharp(band, { raw }).stats()).dominant;
+  const sample = rowsOf(picture, surface.fills);
+  const { width } = picture;
+  const raw = {
+    width,
+    height: sample.length / 3 / width,
+    channels: 3,
+  } as const;
+  const { r, g, b } = (await sharp(sample, { raw }).stats()).dominant;
   const paint = Buffer.from(hex.slice(1), 'hex');
-  for (let at = 0; at < band.length; at += 3) {
-    const [red, green, blue] = [
-      band.readUInt8(at),
-      band.readUInt8(at + 1),
-      band.readUInt8(at + 2),
-    ];
-    if (Math.hypot(red - r, green - g, blue - b) < SAME_SURFACE_DISTANCE) {
-      const shade = (red + green + blue) / (r + g + b);
+  const rows = rowsOf(picture, surface.reaches);
+  for (let at = 0; at < rows.length; at += 3) {
+    const red = rows.readUInt8(at);
+    const green = rows.readUInt8(at + 1);
+    const blue = rows.readUInt8(at + 2);
+    const shade = (red + green + blue) / (r + g + b);
+    const hueGap = Math.hypot(
+      red - r * shade,
+      green - g * shade,
+      blue - b * shade,
+    );
+    if (
+      hueGap < SAME_HUE_GAP &&
+      shade > DARKEST_SHADE &&
+      shade < LIGHTEST_SHADE
+    ) {
       paint.forEach(
-        (value, channel) => (band[at + channel] = Math.min(255, value * shade)),
+        (value, channel) => (rows[at + channel] = Math.min(255, value * shade)),
       );
     }
   }
@@ -75,22 +117,23 @@ export async function paintRoom({
     throw new ApiError('ai_timeout', 'The stand-in was asked to time out.');
   }
   const pixels = await sharp(image).toColourspace('srgb').raw().toBuffer();
-  const floorStart = Math.round(height * WALL_SHARE) * width * 3;
+  const picture = { pixels, width, height };
   const floorTone = lastNamed(FLOOR_TONES, words);
   await repaint(
-    pixels.subarray(0, floorStart),
-    width,
+    picture,
+    WALLS,
     lastNamed(WALL_TINTS, words) ?? DEFAULT_WALL_TINT,
   );
   if (floorTone) {
-    await repaint(pixels.subarray(floorStart), width, floorTone);
+    await repaint(picture, FLOOR, floorTone);
   }
-  const label = await drawLabel('Stand-in, not a real render', {
-    width,
-    height,
-  });
+  const label = await drawLabel('Stand-in picture, no AI', picture);
+  // Wholly on the slider's "after" side, above the server's own label.
+  const raised = await sharp(label)
+    .extend({ bottom: Math.round(height * 0.065), background: 'transparent' })
+    .toBuffer();
   return sharp(pixels, { raw: { width, height, channels: 3 } })
-    .composite([{ input: label, gravity: 'north' }])
+    .composite([{ input: raised, gravity: 'southeast' }])
     .jpeg()
     .toBuffer();
 }
