@@ -6,6 +6,7 @@ export {
 export { AddLineUseCase } from './application/AddLineUseCase';
 export { AcceptSuggestionUseCase } from './application/AcceptSuggestionUseCase';
 export { AddRoomUseCase } from './application/AddRoomUseCase';
+export { DeleteGroupUseCase } from './application/DeleteGroupUseCase';
 export { DeleteLineUseCase } from './application/DeleteLineUseCase';
 export { DescribeSiteUseCase } from './application/DescribeSiteUseCase';
 export { DismissFindingUseCase } from './application/DismissFindingUseCase';
@@ -16,6 +17,7 @@ export { LineSheet } from './components/LineSheet';
 export { PriceSource, QuantityWorking } from './components/LineSources';
 export { QualityPicker } from './components/QualityPicker';
 export { TotalsTable } from './components/TotalsTable';
+export { contentsOf } from './domain/contentsOf';
 export { useUndoToast } from './hooks/useUndoToast';
 export { estimateStrings } from './locales/strings';
 export { EstimateScreen } from './screens/EstimateScreen';

@@ -1,4 +1,5 @@
 export { cacheKeys } from './cacheKeys';
+export { AmountRow } from './components/AmountRow';
 export { Button } from './components/Button';
 export { ButtonRow } from './components/ButtonRow';
 export { Card, PressableCard } from './components/Card';
@@ -39,6 +40,7 @@ export {
 } from './hooks/useOpenProject';
 export { usePullToRefresh, type PullToRefresh } from './hooks/usePullToRefresh';
 export { useDigests, useScopeRecords } from './hooks/useRecords';
+export { useScreenFit } from './hooks/useScreenFit';
 export { useService } from './hooks/useService';
 export { useSignedInUser } from './hooks/useSignedInUser';
 export { useToast } from './hooks/useToast';

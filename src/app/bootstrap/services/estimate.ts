@@ -2,6 +2,7 @@ import {
   AcceptSuggestionUseCase,
   AddLineUseCase,
   AddRoomUseCase,
+  DeleteGroupUseCase,
   DeleteLineUseCase,
   DescribeSiteUseCase,
   DismissFindingUseCase,
@@ -18,6 +19,7 @@ export function provideEstimate(provide: Provide): void {
     get => new AcceptSuggestionUseCase(get(RECORDS)),
   );
   provide(AddRoomUseCase, get => new AddRoomUseCase(get(RECORDS)));
+  provide(DeleteGroupUseCase, get => new DeleteGroupUseCase(get(RECORDS)));
   provide(DeleteLineUseCase, get => new DeleteLineUseCase(get(RECORDS)));
   provide(
     DismissFindingUseCase,

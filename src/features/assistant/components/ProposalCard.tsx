@@ -1,4 +1,5 @@
 import {
+  GENERAL_NAME,
   isPriced,
   lineTotal,
   priceAt,
@@ -11,12 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Amount,
+  AmountRow,
   Button,
   ButtonRow,
   Caption,
   Card,
   Text,
   useFormatter,
+  useScreenFit,
 } from '../../../shared/ui';
 import {
   DraftLineSheet,
@@ -35,22 +38,37 @@ export function ProposalCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
+  const { isShort } = useScreenFit();
   const card = useProposalCard(message, proposal);
   const [isEditing, setIsEditing] = useState(false);
   const { line, isSettling } = card;
 
   return (
     <>
-      <Card className="gap-2.5 p-4">
+      <Card className={isShort ? 'gap-2 p-3' : 'gap-2.5 p-4'}>
+        <View className="-mb-4 -mt-3 min-h-11 flex-row items-center gap-2">
+          <Caption numberOfLines={1} className="flex-1">
+            {line.room?.name ?? GENERAL_NAME[format.language]}
+          </Caption>
+          {card.waitingCount > 1 && (
+            <Button
+              variant="link"
+              size="sm"
+              label={t('assistant.acceptAll', { count: card.waitingCount })}
+              isDisabled={isSettling}
+              onPress={card.acceptAll}
+            />
+          )}
+        </View>
         <View className="gap-0.5">
-          {line.room && <Caption>{line.room.name}</Caption>}
-          <View className="flex-row gap-3">
-            <Text weight="semibold" className="flex-1">
-              {line.label}
-            </Text>
-            {isPriced(line) && <Amount>{format.money(lineTotal(line))}</Amount>}
-          </View>
-          <Text size="sm" tone="muted">
+          <AmountRow
+            amount={
+              isPriced(line) && <Amount>{format.money(lineTotal(line))}</Amount>
+            }
+          >
+            <Text weight="semibold">{line.label}</Text>
+          </AmountRow>
+          <Text size="sm" tone="muted" numberOfLines={isShort ? 2 : undefined}>
             {line.description}
           </Text>
           {line.brand ? (
@@ -87,22 +105,14 @@ export function ProposalCard({
           />
           <Button
             size="sm"
-            icon={Check}
+            icon={isShort ? undefined : Check}
             label={t('assistant.accept')}
             isDisabled={isSettling}
             onPress={card.accept}
           />
         </ButtonRow>
       </Card>
-      {card.waitingCount > 1 && (
-        <Button
-          variant="link"
-          size="sm"
-          label={t('assistant.acceptAll', { count: card.waitingCount })}
-          isDisabled={isSettling}
-          onPress={card.acceptAll}
-        />
-      )}
+
       {isEditing && (
         <DraftLineSheet
           line={line}

@@ -33,7 +33,7 @@ function MessageWithProposals({
           proposal={nextProposal}
         />
       )}
-      {message.followUp ? (
+      {message.followUp && !nextProposal ? (
         <Bubble from="assistant" text={message.followUp} />
       ) : null}
     </View>

@@ -48,6 +48,16 @@ describe('proposals', () => {
     expect(screen.queryByText('Walk-in shower')).toBeNull();
   });
 
+  it('asks about other work only once every proposal is decided', async () => {
+    await openChat([{ ...twoProposals, followUp: 'Anything else?' }]);
+    await screen.findByText('Wall tiling');
+    expect(screen.queryByText('Anything else?')).toBeNull();
+
+    await tap('Accept all 2');
+
+    expect(await screen.findByText('Anything else?')).toBeVisible();
+  });
+
   it('adds an accepted service to the running total', async () => {
     await openChat([twoProposals]);
 
@@ -73,7 +83,7 @@ describe('proposals', () => {
   it("puts an accepted service in its room's zone and its trade's package", async () => {
     await openChat([twoProposals]);
 
-    await tap('Accept all 2 proposals');
+    await tap('Accept all 2');
     await tap('Finish');
 
     await screen.findByText('Estimate, not a quote');

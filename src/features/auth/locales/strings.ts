@@ -33,7 +33,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  tagline: 'Chiffrez vos travaux, et voyez le résultat avant.',
+  tagline: 'Chiffrez vos travaux et voyez déjà le résultat.',
   email: 'E-mail',
   emailExample: 'nom@exemple.fr',
   password: 'Mot de passe',
@@ -48,7 +48,7 @@ const fr: typeof en = {
   signUp: 'S’inscrire',
   createAccount: 'Créer un compte',
   sessionExpired:
-    'Votre session a pris fin. Reconnectez-vous : vos modifications sont toujours sur ce téléphone.',
+    'Votre session a pris fin. Reconnectez-vous : vos modifications sont toujours sur ce téléphone.',
   reset: {
     open: 'Mot de passe oublié ?',
     title: 'Mot de passe oublié',

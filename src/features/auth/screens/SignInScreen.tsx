@@ -10,6 +10,7 @@ import {
   Screen,
   ScreenScroll,
   Text,
+  useScreenFit,
 } from '../../../shared/ui';
 import { useEmailInput, usePasswordInput } from '../hooks/useCredentialInputs';
 import { useSignInScreen } from '../hooks/useSignInScreen';
@@ -18,12 +19,15 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { form, hasSessionExpired, submit, openSignUp, openReset } =
     useSignInScreen();
+  const { isShort } = useScreenFit();
   const emailInput = useEmailInput();
   const passwordInput = usePasswordInput('current-password');
   return (
     <Screen>
       <ScreenScroll>
-        <View className="w-full max-w-md gap-4 self-center pt-16">
+        <View
+          className={`w-full max-w-md self-center ${isShort ? 'gap-3 pt-3' : 'gap-4 pt-16'}`}
+        >
           <Logo />
           <View className="mb-3 gap-1">
             <Text role="heading" size="3xl" weight="bold">

@@ -59,7 +59,7 @@ const fr: typeof en = {
   empty: {
     title: 'Importez votre DPE',
     message:
-      'Aplomb y lit l’étiquette, les déperditions et les travaux recommandés. Un PDF de 20 Mo au plus, seul ou dans un dossier de diagnostics.',
+      'Aplomb y lit l’étiquette, les déperditions et les travaux recommandés. Un PDF de 20 Mo au plus, seul ou dans un dossier de diagnostics.',
     action: 'Choisir un PDF',
   },
   status: {
@@ -80,7 +80,7 @@ const fr: typeof en = {
   ghgClass: 'Classe climat',
   energyUse: 'kWh/m² par an',
   surface: 'Surface',
-  surfaceIs: 'Surface : {{surface}}',
+  surfaceIs: 'Surface : {{surface}}',
   notRead: 'Illisible',
   heatLoss: 'Par où part la chaleur',
   noHeatLoss:
@@ -100,11 +100,11 @@ const fr: typeof en = {
   cost: 'De {{min, currency}} à {{max, currency}}, selon le DPE',
   coOwnership: 'Relève de la copropriété, donc hors de votre estimation',
   correct: 'Corriger un chiffre',
-  estimate: 'Estimer les améliorations',
+  estimate: 'Chiffrer ces travaux',
   seed: {
     home: 'Mon logement est classé {{label}}.',
     homeOfSize: 'Mon logement de {{surface}} est classé {{label}}.',
-    works: 'Chiffrez ce que son DPE recommande :',
+    works: 'Chiffrez ce que son DPE recommande :',
     noWorks: 'Aidez-moi à chiffrer des améliorations.',
   },
 };

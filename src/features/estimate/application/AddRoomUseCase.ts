@@ -32,17 +32,4 @@ export class AddRoomUseCase {
       addLines(editor, newLines, language);
     });
   }
-
-  undo(projectId: string, zoneId: string): Promise<void> {
-    return this.records.edit(projectId, editor => {
-      const packages = editor
-        .list('workPackage')
-        .filter(workPackage => workPackage.zoneId === zoneId);
-      const lines = editor
-        .list('lineItem')
-        .filter(line => packages.some(({ id }) => id === line.packageId));
-      [...lines, ...packages].forEach(({ id }) => editor.remove(id));
-      editor.remove(zoneId);
-    });
-  }
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { EstimateRow } from '../domain/estimateRows';
 import type { Finding } from '../domain/findings';
 import type { Review } from '../hooks/useReview';
+import type { ZoneToDelete } from '../hooks/useZoneDeletion';
 import { GroupRow, SectionRow } from './HeadingRows';
 import { LineRow } from './LineRow';
 import { DoubledCard } from './review/DoubledCard';
@@ -13,6 +14,7 @@ interface Props {
   row: EstimateRow | Finding;
   review: Review;
   onPressLine: (line: LineItem) => void;
+  onDeleteZone: (zone: ZoneToDelete) => void;
 }
 
 /** Hands each kind of row plain values, so that an edit renders only the rows that it changed. */
@@ -20,6 +22,7 @@ export function EstimateListRow({
   row,
   review,
   onPressLine,
+  onDeleteZone,
 }: Props): ReactElement {
   switch (row.kind) {
     case 'suggested':
@@ -48,7 +51,14 @@ export function EstimateListRow({
         />
       );
     case 'section':
-      return <SectionRow name={row.name} subtotal={row.subtotal} />;
+      return (
+        <SectionRow
+          name={row.name}
+          subtotal={row.subtotal}
+          zoneId={row.zoneId}
+          onDelete={onDeleteZone}
+        />
+      );
     case 'group':
       return (
         <GroupRow

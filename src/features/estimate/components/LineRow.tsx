@@ -8,7 +8,13 @@ import {
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Amount, Pill, Text, useFormatter } from '../../../shared/ui';
+import {
+  Amount,
+  AmountRow,
+  Pill,
+  Text,
+  useFormatter,
+} from '../../../shared/ui';
 import { LineFigures, PriceAdjustments } from './LineSources';
 
 const QUALITY_TONES = {
@@ -39,12 +45,9 @@ function PressableLine({
       onPress={() => onPress(line)}
       className={`gap-0.5 border-x border-b border-border bg-card px-4 py-3 active:opacity-70 ${corners}`}
     >
-      <View className="flex-row gap-3">
-        <Text weight="semibold" className="flex-1">
-          {line.label}
-        </Text>
-        <Amount>{format.money(lineTotal(line))}</Amount>
-      </View>
+      <AmountRow amount={<Amount>{format.money(lineTotal(line))}</Amount>}>
+        <Text weight="semibold">{line.label}</Text>
+      </AmountRow>
       {line.description ? (
         <Text size="sm" tone="muted" numberOfLines={2}>
           {line.description}

@@ -6,7 +6,14 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Amount, Text, useFormatter } from '../../../shared/ui';
+import { Amount, Text, useFormatter, useScreenFit } from '../../../shared/ui';
+
+const SIZES = { mainLabel: 'base', mainFigure: '2xl', detail: 'sm' } as const;
+const SMALL_SIZES = {
+  mainLabel: 'sm',
+  mainFigure: 'lg',
+  detail: 'xs',
+} as const;
 
 interface TotalRowProps {
   label: string;
@@ -19,23 +26,25 @@ export function TotalRow({
   figure,
   isMain = false,
 }: TotalRowProps): ReactElement {
+  const sizes = useScreenFit().isShort ? SMALL_SIZES : SIZES;
   const tone = isMain ? 'default' : 'muted';
   return (
     <View
       accessible
       aria-label={figure ? `${label}, ${figure}` : label}
-      className="flex-row flex-wrap items-center justify-between gap-x-3"
+      className="flex-row flex-wrap items-center justify-end gap-x-2"
     >
       <Text
-        size={isMain ? 'base' : 'sm'}
+        size={isMain ? sizes.mainLabel : sizes.detail}
         weight={isMain ? 'semibold' : 'regular'}
         tone={tone}
+        className="shrink grow"
       >
         {label}
       </Text>
       {figure ? (
         <Amount
-          size={isMain ? '2xl' : 'sm'}
+          size={isMain ? sizes.mainFigure : sizes.detail}
           weight={isMain ? 'bold' : 'regular'}
           tone={tone}
         >

@@ -22,6 +22,8 @@ interface Group {
 
 interface Section {
   key: string;
+  /** Absent for a trade, and for "General". */
+  zoneId?: string;
   name: string;
   subtotal: number;
   groups: Group[];
@@ -29,7 +31,13 @@ interface Section {
 
 /** The estimate as one flat list, so that it can be virtualized. A section's rows draw one card between them. */
 export type EstimateRow =
-  | { kind: 'section'; key: string; name: string; subtotal: number }
+  | {
+      kind: 'section';
+      key: string;
+      zoneId?: string;
+      name: string;
+      subtotal: number;
+    }
   | {
       kind: 'group';
       key: string;
@@ -48,6 +56,7 @@ export type EstimateRow =
 function sectionsByZone(parts: EstimateParts, language: Language): Section[] {
   return groupByZone(parts).map(({ zone, packages, subtotal }) => ({
     key: zone?.id ?? 'general',
+    zoneId: zone?.id,
     name: zone?.name ?? GENERAL_NAME[language],
     subtotal,
     groups: packages.map(({ workPackage, ...group }) => ({
@@ -74,14 +83,14 @@ function sectionsByTrade(parts: EstimateParts, language: Language): Section[] {
   }));
 }
 
-function rowsOf({ key, name, subtotal, groups }: Section): EstimateRow[] {
+function rowsOf({ groups, ...heading }: Section): EstimateRow[] {
   const lastLine = groups.at(-1)?.lines.at(-1);
   const card: EstimateRow[] = [];
   for (const group of groups) {
     if (group.name) {
       card.push({
         kind: 'group',
-        key: `${key}/${group.key}`,
+        key: `${heading.key}/${group.key}`,
         name: group.name,
         subtotal: group.subtotal,
         isFirst: card.length === 0,
@@ -97,7 +106,7 @@ function rowsOf({ key, name, subtotal, groups }: Section): EstimateRow[] {
       });
     }
   }
-  return [{ kind: 'section', key, name, subtotal }, ...card];
+  return [{ kind: 'section', ...heading }, ...card];
 }
 
 export function estimateRows(

@@ -17,6 +17,7 @@ import {
 } from '../../../shared/ui';
 import { perQuality } from '../../prices';
 import { AddRoomUseCase } from '../application/AddRoomUseCase';
+import { DeleteGroupUseCase } from '../application/DeleteGroupUseCase';
 import { sharedQuality } from '../domain/sharedQuality';
 import { useRoomForm, type RoomForm } from './useRoomForm';
 import { useUndoToast } from './useUndoToast';
@@ -42,6 +43,7 @@ export function useAddRoomScreen(context: PricingContext): AddRoomViewModel {
   const project = useOpenProject();
   const projectQuality = sharedQuality(useProjectRecords('lineItem'));
   const addRoom = useService(AddRoomUseCase);
+  const deleteGroup = useService(DeleteGroupUseCase);
   const offerUndo = useUndoToast();
   const form = useRoomForm();
   const [scope, setScope] = useState<WorkScope>('renovate');
@@ -70,7 +72,7 @@ export function useAddRoomScreen(context: PricingContext): AddRoomViewModel {
       const newRoom = { zoneId, room, lines };
       await addRoom.execute(project.id, newRoom, context.language);
       offerUndo(t('estimate.room.added', { name: room.name }), () =>
-        addRoom.undo(project.id, zoneId),
+        deleteGroup.execute(project.id, zoneId),
       );
       setIsAdded(true);
     }

@@ -20,8 +20,12 @@ import {
 } from '../domain/estimateRows';
 import type { Finding } from '../domain/findings';
 import { useReview, type Review } from './useReview';
+import type { ZoneToDelete } from './useZoneDeletion';
 
-type EstimateSheet = { kind: 'add' } | { kind: 'line'; line: LineItem };
+type EstimateSheet =
+  | { kind: 'add' }
+  | { kind: 'line'; line: LineItem }
+  | { kind: 'deleteZone'; zone: ZoneToDelete };
 
 export interface EstimateViewModel {
   project: Project;
@@ -37,6 +41,7 @@ export interface EstimateViewModel {
   closeSheet: () => void;
   addWork: () => void;
   editLine: (line: LineItem) => void;
+  askToDeleteZone: (zone: ZoneToDelete) => void;
 }
 
 export function useEstimateScreen(): EstimateViewModel {
@@ -67,5 +72,9 @@ export function useEstimateScreen(): EstimateViewModel {
     closeSheet: () => setSheet(undefined),
     addWork: () => setSheet({ kind: 'add' }),
     editLine: useCallback(line => setSheet({ kind: 'line', line }), []),
+    askToDeleteZone: useCallback(
+      zone => setSheet({ kind: 'deleteZone', zone }),
+      [],
+    ),
   };
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../shared/ui';
 
-type Undo = () => Promise<void>;
+type Undo = () => Promise<unknown>;
 
 /** Says what was done, and offers to undo it. An Undo that fails shows why. */
 export function useUndoToast(): (message: string, undo: Undo) => void {

@@ -9,6 +9,13 @@ const en = {
   newLine: 'New line',
   editLine: 'Edit line',
   lineDeleted: '“{{label}}” deleted',
+  deleteZone: {
+    action: 'Delete “{{name}}”',
+    title: 'Delete “{{name}}”?',
+    message_one: 'Its line goes with it.',
+    message_other: 'Its {{count, number}} lines go with it.',
+    done: '“{{name}}” deleted',
+  },
   empty: {
     title: 'No lines yet',
     message: 'Add a room in a few taps, or describe the work to the assistant.',
@@ -52,7 +59,14 @@ const fr: typeof en = {
   add: 'Ajouter à l’estimation',
   newLine: 'Nouvelle ligne',
   editLine: 'Modifier la ligne',
-  lineDeleted: 'Ligne « {{label}} » supprimée',
+  lineDeleted: 'Ligne « {{label}} » supprimée',
+  deleteZone: {
+    action: 'Supprimer « {{name}} »',
+    title: 'Supprimer « {{name}} » ?',
+    message_one: 'Sa ligne sera aussi supprimée.',
+    message_other: 'Ses {{count, number}} lignes seront aussi supprimées.',
+    done: 'Zone « {{name}} » supprimée',
+  },
   empty: {
     title: 'Aucune ligne',
     message:
@@ -71,7 +85,7 @@ const fr: typeof en = {
   leftToPrice_other:
     '{{count}} postes restent à chiffrer et ne sont pas dans le total.',
   setQuality: {
-    title: 'Tout passer en {{quality}} ?',
+    title: 'Tout passer en {{quality}} ?',
     message:
       'Les prix et les marques suivent, et le total passe à {{total}} HT.',
     confirm: 'Tout modifier',

@@ -15,6 +15,7 @@ import {
 } from '../../../shared/ui';
 import { ExportButtons } from '../../export';
 import { AddSheet } from '../components/add/AddSheet';
+import { DeleteZoneSheet } from '../components/DeleteZoneSheet';
 import { EstimateListRow } from '../components/EstimateListRow';
 import { EstimateSummary } from '../components/EstimateSummary';
 import { LineSheet } from '../components/LineSheet';
@@ -40,10 +41,7 @@ export function EstimateScreen(): ReactElement {
     />
   );
   const footer = (
-    <>
-      <TotalsTable totals={estimate.totals} />
-      <ExportButtons />
-    </>
+    <ExportButtons totals={<TotalsTable totals={estimate.totals} />} />
   );
   const emptyState = (
     <EmptyState
@@ -69,6 +67,7 @@ export function EstimateScreen(): ReactElement {
             row={item}
             review={estimate.review}
             onPressLine={estimate.editLine}
+            onDeleteZone={estimate.askToDeleteZone}
           />
         )}
         ListHeaderComponent={<EstimateSummary estimate={estimate} />}
@@ -78,6 +77,9 @@ export function EstimateScreen(): ReactElement {
       />
       {sheet?.kind === 'line' && (
         <LineSheet line={sheet.line} onClose={estimate.closeSheet} />
+      )}
+      {sheet?.kind === 'deleteZone' && (
+        <DeleteZoneSheet zone={sheet.zone} onClose={estimate.closeSheet} />
       )}
       {sheet?.kind === 'add' && <AddSheet onClose={estimate.closeSheet} />}
     </Screen>

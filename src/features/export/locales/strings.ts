@@ -50,7 +50,7 @@ const fr: typeof en = {
     sharing: 'Téléchargement pour le partage…',
   },
   needsConnection:
-    'Les fichiers sont créés par le serveur. Reconnectez-vous pour exporter.',
+    'Les fichiers sont créés par le serveur : l’export demande une connexion.',
   tooLongForPdf:
     'Ce projet contient trop de texte pour un PDF. Exportez-le vers Excel.',
   bid: {

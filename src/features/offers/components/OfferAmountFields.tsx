@@ -31,6 +31,7 @@ export function OfferAmountFields({
   ]);
   const amountInput = {
     control: form.control,
+    alsoChecks: 'pricing',
     inputMode: 'decimal',
     suffix: t(
       vatPercent === '0' ? 'offers.form.netEuros' : 'offers.form.grossEuros',

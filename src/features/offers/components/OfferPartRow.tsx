@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import {
   Amount,
+  AmountRow,
   Pill,
   Text,
   useFormatter,
@@ -58,14 +59,20 @@ export function OfferPartRow({
   const { t } = useTranslation();
   const format = useFormatter();
   const namesOf = useTradeNames();
+  const tradeNames = namesOf(...trades);
+  const isForSeveralTrades = trades.length > 1;
   return (
     <View className="-mt-px gap-1.5 border-t border-border px-4 py-3">
-      <View className="flex-row gap-3">
-        <Text weight="semibold" className="flex-1">
-          {namesOf(...trades)}
+      <AmountRow
+        amount={
+          <Amount>{amount === undefined ? '–' : format.money(amount)}</Amount>
+        }
+      >
+        <Text weight="semibold">
+          {isForSeveralTrades ? t('offers.lumpSum') : tradeNames}
         </Text>
-        <Amount>{amount === undefined ? '–' : format.money(amount)}</Amount>
-      </View>
+      </AmountRow>
+      {isForSeveralTrades && <Text size="sm">{tradeNames}</Text>}
       {expected && <RangeBar expected={expected} amount={amount} />}
       <View className="flex-row flex-wrap items-center justify-between gap-1.5">
         {expected && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Amount, Text, useFormatter } from '../../../shared/ui';
+import { Amount, AmountRow, Text, useFormatter } from '../../../shared/ui';
 import type { ComparedOffer } from '../domain/compareOffers';
 
 interface Props {
@@ -32,17 +32,15 @@ export function OfferRanking({
             onPress={() => onSelect(offer.id)}
             className={`min-h-12 justify-center rounded-xl border px-3 py-2 active:opacity-70 ${isSelected ? 'border-border bg-card' : 'border-transparent'}`}
           >
-            <View className="flex-row gap-3">
+            <AmountRow amount={<Amount>{format.money(total)}</Amount>}>
               <Text
                 weight="semibold"
                 tone={isSelected ? 'accent' : 'default'}
-                numberOfLines={2}
-                className="flex-1"
+                numberOfLines={3}
               >
                 {index + 1}. {offer.contractor}
               </Text>
-              <Amount>{format.money(total)}</Amount>
-            </View>
+            </AmountRow>
             {(gaps.length > 0 || total !== quotedTotal) && (
               <Text size="xs" tone="warning">
                 {t(

@@ -24,6 +24,7 @@ const en = {
     '{{contractor}} leaves out {{trades}}. With it at your estimate, the offer comes to {{total}}.',
   leavesOut_other:
     '{{contractor}} leaves out {{trades}}. With them at your estimate, the offer comes to {{total}}.',
+  lumpSum: 'Lump sum',
   expected: 'Expected {{low}} to {{high}}',
   countedAt: 'Counted at your estimate: {{estimate}}',
   verdicts: {
@@ -89,7 +90,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  title: 'Devis des entreprises',
+  title: 'Devis reçus',
   invitation: 'Comparez-les à l’estimation',
   count_one: '{{count}} devis',
   count_other: '{{count}} devis',
@@ -103,7 +104,7 @@ const fr: typeof en = {
   },
   bidSheet: {
     title: 'Demander des devis',
-    detail: 'Un bordereau avec les quantités, sans prix',
+    detail: 'Une demande de prix à faire remplir',
   },
   likeForLike: 'À travaux égaux, HT',
   asQuoted: 'Montants des devis, HT',
@@ -111,14 +112,15 @@ const fr: typeof en = {
   partlyEstimated: '{{quoted}} au devis, le reste selon votre estimation',
   withoutExtras: '{{quoted}} au devis, avec des travaux hors estimation',
   leavesOut_one:
-    '{{contractor}} ne chiffre pas ce lot : {{trades}}. En le comptant selon votre estimation, le devis atteint {{total}}.',
+    '{{contractor}} ne chiffre pas ce métier : {{trades}}. En le comptant selon votre estimation, le devis atteint {{total}}.',
   leavesOut_other:
-    '{{contractor}} ne chiffre pas ces lots : {{trades}}. En les comptant selon votre estimation, le devis atteint {{total}}.',
-  expected: 'Attendu : de {{low}} à {{high}}',
-  countedAt: 'Compté selon votre estimation : {{estimate}}',
+    '{{contractor}} ne chiffre pas ces métiers : {{trades}}. En les comptant selon votre estimation, le devis atteint {{total}}.',
+  lumpSum: 'Forfait global',
+  expected: 'Attendu : de {{low}} à {{high}}',
+  countedAt: 'Compté selon votre estimation : {{estimate}}',
   verdicts: {
     within: 'Dans la fourchette',
-    below: 'Sous la fourchette',
+    below: 'En dessous',
     above: 'Au-dessus',
     notQuoted: 'Non chiffré',
     notAsked: 'Non demandé',
@@ -127,26 +129,26 @@ const fr: typeof en = {
   ask: 'À demander à l’entreprise',
   questions: {
     notQuoted:
-      '{{trades}} : pouvez-vous chiffrer ces travaux, dont « {{mainWork}} » ?',
+      '{{trades}} : pouvez-vous chiffrer ces travaux, dont « {{mainWork}} » ?',
     below:
-      '{{trades}} : le prix est anormalement bas. Comprend-il « {{mainWork}} », fournitures incluses ?',
+      '{{trades}} : le prix est anormalement bas. Comprend-il « {{mainWork}} », fournitures incluses ?',
     above:
-      '{{trades}} : le prix est anormalement élevé. Quels produits et quels travaux couvre-t-il ?',
+      '{{trades}} : le prix est anormalement élevé. Quels produits et quels travaux couvre-t-il ?',
     notInEstimate:
-      '{{trades}} : que couvre ce poste, et pourquoi est-il nécessaire ?',
-    lumpSum: 'Pouvez-vous détailler le forfait par métier ?',
+      '{{trades}} : que couvre ce poste, et pourquoi est-il nécessaire ?',
+    lumpSum: 'Pouvez-vous détailler le forfait par métier ?',
     fullVat:
-      'Pourquoi une TVA à 20 % ? Dans un logement de plus de deux ans, la plupart des travaux sont à 10 % ou 5,5 %.',
+      'Pourquoi une TVA à 20 % ? Dans un logement de plus de deux ans, la plupart des travaux sont à 10 % ou 5,5 %.',
     expired:
-      'Ce devis a plus de trois mois. Ses prix sont-ils toujours valables ?',
+      'Ce devis a plus de trois mois. Ses prix sont-ils toujours valables ?',
     insurance:
-      'Pouvez-vous fournir votre attestation d’assurance décennale, une date de début et l’échéancier de paiement ?',
+      'Pouvez-vous fournir votre attestation d’assurance décennale, une date de début et l’échéancier de paiement ?',
   },
   dated: 'Devis du {{date}}',
   vatRemoved: 'Saisi avec une TVA à {{rate}}, affiché hors taxes.',
   openQuote: 'Ouvrir le devis',
   delete: {
-    title: 'Supprimer ce devis ?',
+    title: 'Supprimer ce devis ?',
     message: 'Le devis de {{contractor}} et sa pièce jointe seront supprimés.',
   },
   form: {
@@ -166,7 +168,7 @@ const fr: typeof en = {
     netEuros: '€ HT',
     grossEuros: '€ TTC',
     amount: 'Montant',
-    amountFor: 'Montant : {{trade}}',
+    amountFor: 'Montant : {{trade}}',
     note: 'Note',
     quote: 'Le devis',
     pdf: 'PDF',

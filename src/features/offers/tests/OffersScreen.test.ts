@@ -62,6 +62,33 @@ it('does not take the VAT off again when an offer is edited', async () => {
   );
 });
 
+it('stops asking for an amount once one is typed', async () => {
+  await openOffers();
+  await tap('Enter your first offer');
+  await fill('Contractor', 'Tiler');
+  await tap('Save');
+  await screen.findByText('Enter at least one amount.');
+
+  await fill('Tiling amount', '120');
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Enter at least one amount.'),
+    ).not.toBeOnTheScreen(),
+  );
+});
+
+it('heads a sum for several trades as a lump sum', async () => {
+  await openOffers({
+    ...offer,
+    trades: ['tiling', 'painting'],
+    amounts: {},
+    lumpSum: 300,
+  });
+
+  expect(await screen.findByText('Lump sum')).toBeVisible();
+});
+
 it('opens the quote that was attached', async () => {
   const { phone } = await openOffers(offer);
   phone.documents.willPick({

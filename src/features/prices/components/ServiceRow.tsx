@@ -2,7 +2,7 @@ import type { Service } from '@aplomb/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Amount, Text, useFormatter } from '../../../shared/ui';
+import { Amount, AmountRow, Text, useFormatter } from '../../../shared/ui';
 import type { ServiceEntry } from '../domain/bookRows';
 
 interface Props extends Omit<ServiceEntry, 'kind' | 'key'> {
@@ -30,14 +30,15 @@ function PressableService({
       onPress={() => onPress(service)}
       className={`border-x border-b border-border bg-card px-4 py-3 active:opacity-70 ${ends}`}
     >
-      <View className="flex-row gap-3">
-        <Text weight="medium" className="flex-1">
-          {service.label[format.language]}
-        </Text>
-        <Amount tone={myPrice ? 'accent' : 'default'}>
-          {format.unitPrice((myPrice ?? service).unitPriceMid, unit)}
-        </Amount>
-      </View>
+      <AmountRow
+        amount={
+          <Amount tone={myPrice ? 'accent' : 'default'}>
+            {format.unitPrice((myPrice ?? service).unitPriceMid, unit)}
+          </Amount>
+        }
+      >
+        <Text weight="medium">{service.label[format.language]}</Text>
+      </AmountRow>
       <View className="flex-row gap-3">
         <Text size="sm" tone={myPrice ? 'accent' : 'muted'} className="flex-1">
           {myPrice ? t('prices.mine.title') : range}

@@ -45,7 +45,7 @@ export function CoverField({ project, change, onChange }: Props): ReactElement {
         <PressableCard
           aria-label={t('projects.cover.change')}
           onPress={() => setIsChoosing(true)}
-          className="h-32"
+          className="h-32 md:h-56"
         >
           {picture}
           <View className="absolute bottom-2 right-2 rounded-full bg-card p-2.5">

@@ -5,10 +5,12 @@ import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../../shared/ui';
 import { StoredPicture } from '../../../shared/ui/files';
 
+const HEIGHT = 'h-32 md:h-56';
+
 function StreetDrawing(): ReactElement {
   const { accent } = usePalette();
   return (
-    <View aria-hidden className="h-32 bg-accent/10">
+    <View aria-hidden className={`${HEIGHT} bg-accent/10`}>
       <Svg
         width="100%"
         height="100%"
@@ -49,7 +51,7 @@ export function ProjectCover({
     <StoredPicture
       projectId={id}
       fileKey={coverPhotoKey}
-      className="h-32"
+      className={HEIGHT}
       fallback={<StreetDrawing />}
     />
   );

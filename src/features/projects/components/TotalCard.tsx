@@ -74,19 +74,24 @@ export function TotalCard({
     >
       <ProjectCover project={project} />
       <View className="gap-3 p-4">
-        <View className="flex-row items-center">
-          <View className="flex-1">
+        <View>
+          <View className="flex-row items-center justify-between">
             <Caption>{t('estimate.total')}</Caption>
-            <Amount size="3xl" weight="bold">
-              {format.money(total)}
-            </Amount>
-            <Text size="sm" tone="muted">
-              {lineCount > 0
-                ? t('projects.lineCount', { count: lineCount })
-                : t('projects.noLines')}
-            </Text>
+            <Icon icon={ChevronRight} tone="muted" />
           </View>
-          <Icon icon={ChevronRight} tone="muted" />
+          <Amount
+            size="3xl"
+            weight="bold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {format.money(total)}
+          </Amount>
+          <Text size="sm" tone="muted">
+            {lineCount > 0
+              ? t('projects.lineCount', { count: lineCount })
+              : t('projects.noLines')}
+          </Text>
         </View>
         {shares.length > 0 && <ShareChart shares={shares} />}
       </View>

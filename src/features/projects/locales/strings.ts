@@ -86,14 +86,14 @@ const fr: typeof en = {
     city: 'Adresse ou ville',
     surface: 'Surface',
     budget: 'Budget',
-    knownPlace: 'Prix appliqués : {{place}}.',
+    knownPlace: 'Prix appliqués : {{place}}.',
     unknownPlace:
-      'Lieu non reconnu : les prix nationaux s’appliquent. Essayez un code postal.',
+      'Lieu non reconnu : les prix nationaux s’appliquent. Essayez un code postal.',
   },
   cover: {
-    title: 'Photo du bien',
-    add: 'Ajouter une photo du bien',
-    change: 'Changer la photo du bien',
+    title: 'Photo du projet',
+    add: 'Ajouter une photo',
+    change: 'Changer la photo du projet',
     remove: 'Retirer la photo',
   },
   budget: {
@@ -120,7 +120,7 @@ const fr: typeof en = {
   duplicated: 'Projet dupliqué',
   copySuffix: '(copie)',
   delete: 'Supprimer le projet',
-  deleted: '« {{name}} » supprimé',
+  deleted: '« {{name}} » supprimé',
 };
 
 export const projectsStrings = { en, fr };

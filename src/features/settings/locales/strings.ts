@@ -68,7 +68,7 @@ const fr: typeof en = {
     fr: 'Français',
   },
   support: {
-    title: 'Assistance',
+    title: 'Nous contacter',
     intro: 'La réponse sera envoyée à {{email}}.',
     subject: 'Objet',
     message: 'Message',

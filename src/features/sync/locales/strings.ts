@@ -86,11 +86,11 @@ const fr: typeof en = {
     lineItem: 'Ligne',
     chatMessage: 'Message',
     myPrice: 'Mon prix',
-    dismissal: 'Suggestion écartée',
+    dismissal: 'Point ignoré',
     energyCertificate: 'DPE',
     planFile: 'Plan',
     rendering: 'Rendu',
-    offer: 'Offre',
+    offer: 'Devis',
   },
 };
 

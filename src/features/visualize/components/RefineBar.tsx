@@ -2,7 +2,7 @@ import { LOOK_ASPECTS, lookChangeSchema, type LookAspect } from '@aplomb/core';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   Chip,
   IconButton,
@@ -36,7 +36,13 @@ export function RefineBar({
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-1.5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-6"
+        contentContainerClassName="gap-2 px-6"
+      >
         {LOOK_ASPECTS.map(aspect => (
           <Chip
             key={aspect}
@@ -45,7 +51,7 @@ export function RefineBar({
             onPress={() => setOpenAspect(aspect)}
           />
         ))}
-      </View>
+      </ScrollView>
       {isTooLong && (
         <Text role="alert" size="sm" tone="destructive">
           {t('validation.tooLong', { limit: promptRule.maxLength })}

@@ -23,8 +23,8 @@ export function VersionToolbar({
   const actions = useVersionActions(roomName, version);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
-    <View className="-my-1 flex-row items-center">
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3 pr-2">
+    <View className="-my-1 -mr-3 flex-row items-center">
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
         <Button
           variant="link"
           size="sm"

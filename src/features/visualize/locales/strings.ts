@@ -6,7 +6,7 @@ const en = {
   empty: {
     title: 'See a room after the work',
     message:
-      'Take it from a corner, in daylight, with the floor and two walls in view.',
+      'Photograph it from a corner, in daylight, with the floor and two walls in view.',
     action: 'Add a photo',
   },
   addRoom: 'Add a room',
@@ -88,24 +88,24 @@ const fr: typeof en = {
   aspects: { colour: 'Couleur', flooring: 'Sol', furniture: 'Mobilier' },
   wish: 'Ce qu’il faut changer',
   stylePlaceholder: 'Un style, si vous voulez…',
-  changePlaceholder: 'Changer quelque chose…',
+  changePlaceholder: 'Un changement…',
   render: 'Lancer le rendu',
   save: 'Garder',
-  saved: 'Gardée',
+  saved: 'Gardé',
   savedTitle: 'Rendus gardés',
   more: 'Autres actions pour cette version',
   share: 'Partager',
-  makeCover: 'En faire la couverture du projet',
-  isCover: 'C’est la couverture du projet',
+  makeCover: 'En faire la photo du projet',
+  isCover: 'C’est la photo du projet',
   estimate: 'Chiffrer ce rendu',
   delete: {
     action: 'Supprimer la version',
-    title: 'Supprimer la version {{version}} ?',
+    title: 'Supprimer la version {{version}} ?',
     message:
       'Son image sera supprimée. La photo de la pièce disparaît avec sa dernière version.',
   },
   seed: {
-    opening: '{{room}} : chiffrez ces changements.',
+    opening: '{{room}} : chiffrez ces changements.',
     defaultWork: 'Peinture des murs et du plafond',
   },
 };

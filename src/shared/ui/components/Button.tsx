@@ -5,15 +5,15 @@ import { Icon, Spinner } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { tone: 'onPrimary', surface: 'min-h-12 bg-primary px-3' },
-  secondary: { tone: 'default', surface: 'min-h-12 bg-muted px-3' },
+  primary: { tone: 'onPrimary', surface: 'min-h-12 bg-primary px-2' },
+  secondary: { tone: 'default', surface: 'min-h-12 bg-muted px-2' },
   destructive: {
     tone: 'destructive',
-    surface: 'min-h-12 bg-destructive/10 px-3',
+    surface: 'min-h-12 bg-destructive/10 px-2',
   },
   dashed: {
     tone: 'accent',
-    surface: 'min-h-12 border border-dashed border-muted-foreground/60 px-3',
+    surface: 'min-h-12 border border-dashed border-muted-foreground/60 px-2',
   },
   link: { tone: 'accent', surface: 'min-h-11 min-w-11' },
 } as const;

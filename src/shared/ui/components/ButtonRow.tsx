@@ -6,7 +6,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   const share =
     Children.toArray(children).length > 2 ? 'min-w-[25%]' : 'min-w-[45%]';
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row flex-wrap gap-2">
       {Children.map(
         children,
         button =>

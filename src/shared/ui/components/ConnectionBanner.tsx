@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConnectionProblem } from '../hooks/useConnection';
+import { useScreenFit } from '../hooks/useScreenFit';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,6 +15,7 @@ export function ConnectionBanner({
   isAiUnavailable: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { isShort } = useScreenFit();
   const reason =
     useConnectionProblem() ?? (isAiUnavailable ? 'aiUnavailable' : undefined);
   if (!reason) {
@@ -28,7 +30,7 @@ export function ConnectionBanner({
       />
       <Text
         role="alert"
-        size="sm"
+        size={isShort ? 'xs' : 'sm'}
         weight="medium"
         tone="warning"
         className="flex-1"

@@ -47,7 +47,7 @@ export function BackHeader({
         onPress={navigation.goBack}
       />
       <View className="flex-1 pr-2">
-        <Text role="heading" size="lg" weight="semibold" numberOfLines={1}>
+        <Text role="heading" size="lg" weight="semibold" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 
 interface Props {
   icon: LucideIcon;
+  iconSize?: number;
   /** For screen readers. */
   label: string;
   onPress: () => void;
@@ -16,6 +17,7 @@ interface Props {
 
 export function IconButton({
   icon,
+  iconSize = 22,
   label,
   onPress,
   tone = 'accent',
@@ -30,7 +32,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disc} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      <Icon icon={icon} tone={tone} size={22} />
+      <Icon icon={icon} tone={tone} size={iconSize} />
     </Pressable>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useScreenFit } from '../hooks/useScreenFit';
 import { TONES, type Tone } from '../theme/tones';
 import { PressableCard } from './Card';
 import { Icon } from './Icon';
@@ -44,6 +45,7 @@ export function IconRow({
   tone,
   isDisabled = false,
 }: Props): ReactElement {
+  const { isNarrow } = useScreenFit();
   return (
     <PressableCard
       disabled={isDisabled}
@@ -58,8 +60,9 @@ export function IconRow({
             {detail}
           </Text>
         ) : null}
+        {isNarrow && <View className="self-start">{trailing}</View>}
       </View>
-      {trailing ?? <Icon icon={ChevronRight} tone="muted" />}
+      {!isNarrow && (trailing ?? <Icon icon={ChevronRight} tone="muted" />)}
     </PressableCard>
   );
 }

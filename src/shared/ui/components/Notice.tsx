@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { errorMessage } from '../errorMessage';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONES, type Tone } from '../theme/tones';
 import type { Toast } from '../toasts';
 import { Icon } from './Icon';
@@ -54,14 +55,16 @@ export function ErrorNotice({
   onRetry?: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (!error) {
+  const message = error ? errorMessage(error, t) : undefined;
+  useAnnouncement(message);
+  if (!message) {
     return null;
   }
   return (
     <Notice
       tone="destructive"
       icon={CircleAlert}
-      message={errorMessage(error, t)}
+      message={message}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -1,16 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Toast } from '../toasts';
 import { Text } from './Text';
 
 export function Snackbar({ message, action }: Toast): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
-    <View className="w-full max-w-xl flex-row items-center gap-3 self-center rounded-xl bg-slate-700 px-4">
-      <Text role="alert" size="sm" tone="onPrimary" className="flex-1 py-3.5">
+    <View className="w-full max-w-xl flex-row items-center gap-3 self-center rounded-xl bg-foreground px-4">
+      <Text role="alert" size="sm" tone="inverse" className="flex-1 py-3.5">
         {message}
       </Text>
       {action && (
@@ -19,7 +18,7 @@ export function Snackbar({ message, action }: Toast): ReactElement {
           onPress={() => action.onPress()}
           className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
         >
-          <Text size="sm" weight="bold" tone="onPrimary">
+          <Text size="sm" weight="bold" tone="inverse">
             {action.label}
           </Text>
         </Pressable>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../theme/theme';
 import { Text } from './Text';
 
@@ -59,8 +60,9 @@ export function TextField({
   trailing,
   ...input
 }: TextFieldProps): ReactElement {
+  useAnnouncement(error && `${label}, ${error}`);
   const unit = suffix ? (
-    <Text size="sm" tone="muted" className="pr-3">
+    <Text size="sm" tone="muted" className="-ml-2 pr-3">
       {suffix}
     </Text>
   ) : null;
@@ -77,6 +79,7 @@ export function TextField({
       </Text>
       <InputBox
         aria-label={label}
+        accessibilityHint={error ?? hint}
         {...input}
         hasError={Boolean(error)}
         trailing={trailing ?? unit}

@@ -47,7 +47,7 @@ const fr: typeof en = {
   unreadableItems_other: '{{count}} postes n’ont pas pu être lus',
   couldNotLoad: 'Chargement impossible',
   notSaved: 'Saisie non enregistrée',
-  discardQuestion: 'Abandonner votre saisie ?',
+  discardQuestion: 'Abandonner votre saisie ?',
   discard: 'Abandonner',
   keepEditing: 'Continuer',
   banner: {

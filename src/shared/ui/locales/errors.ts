@@ -57,7 +57,7 @@ const en: Record<AppErrorCode | 'unexpected', string> = {
 
 const fr: typeof en = {
   unexpected: 'Une erreur est survenue. Réessayez.',
-  offline: 'Vous êtes hors ligne. Reconnectez-vous et réessayez.',
+  offline: 'Vous êtes hors ligne. Réessayez au retour de la connexion.',
   unreachable: 'Le serveur est injoignable. Réessayez dans un instant.',
   storage_failed:
     'Enregistrement impossible sur ce téléphone. Libérez de l’espace et réessayez.',
@@ -88,7 +88,7 @@ const fr: typeof en = {
   not_approved: 'Validez d’abord la structure.',
   project_purged: 'Ce projet a été supprimé.',
   too_large:
-    'Ce fichier est trop lourd. La limite est de 20 Mo pour un PDF et de 15 Mo pour une image.',
+    'Ce fichier est trop lourd. La limite est de 20 Mo pour un PDF et de 15 Mo pour une image.',
   unsupported_file:
     'Ce type de fichier n’est pas pris en charge. Utilisez un PDF, JPEG, PNG, WebP ou HEIC.',
   limit_reached: 'Ce projet a atteint sa limite.',

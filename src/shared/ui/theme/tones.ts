@@ -5,6 +5,7 @@ export type Tone =
   | 'muted'
   | 'accent'
   | 'onPrimary'
+  | 'inverse'
   | 'destructive'
   | 'warning'
   | 'success'
@@ -26,6 +27,11 @@ export const TONES: Record<
     color: 'primary-foreground',
     text: 'text-primary-foreground',
     tint: 'bg-primary',
+  },
+  inverse: {
+    color: 'background',
+    text: 'text-background',
+    tint: 'bg-foreground',
   },
   destructive: {
     color: 'destructive',

@@ -45,7 +45,7 @@ export function RoomOffers({
           {line.label}
         </Text>
         {isMeasured && (
-          <View className="flex-row flex-wrap gap-x-3">
+          <View className="flex-row flex-wrap justify-end gap-x-2">
             <LineFigures line={line} />
             <Amount size="sm" tone={tone}>
               {format.money(lineTotal(line))}

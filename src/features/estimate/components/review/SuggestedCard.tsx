@@ -45,7 +45,7 @@ export function SuggestedCard({
       <Text size="sm" tone="muted">
         {reason[format.language]}
       </Text>
-      <View className="flex-row flex-wrap gap-x-3">
+      <View className="flex-row flex-wrap justify-end gap-x-2">
         <LineFigures line={line} />
         <Amount size="sm">{format.money(lineTotal(line))}</Amount>
       </View>
