@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { isThisYear } from 'date-fns/isThisYear';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -22,13 +22,15 @@ const STATUS_TONES = {
   ready: 'success',
 } as const;
 
-interface Props {
-  listed: ListedProject;
-  onPress: () => void;
+interface Props extends ListedProject {
+  onPress: (projectId: string) => void;
 }
 
-export function ProjectTile({
-  listed: { project, status, total, updatedAt },
+function PressableProject({
+  project,
+  status,
+  total,
+  updatedAt,
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function ProjectTile({
   const place = joinDetails(project.city, format.surface(project.surfaceM2));
   const date = format.date(updatedAt, isThisYear(updatedAt) ? 'day' : 'short');
   return (
-    <PressableCard onPress={onPress}>
+    <PressableCard onPress={() => onPress(project.id)}>
       <ProjectCover project={project} />
       <View className="gap-1 p-4">
         <View className="flex-row items-center gap-2">
@@ -73,3 +75,5 @@ export function ProjectTile({
     </PressableCard>
   );
 }
+
+export const ProjectTile = memo(PressableProject);

@@ -1,5 +1,5 @@
 import { liveRecords } from '@aplomb/core';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ACCOUNT_SCOPE } from '../../../shared/application/ports/RecordRepository';
 import {
   useAppNavigation,
@@ -46,7 +46,10 @@ export function useProjectsScreen(): ProjectsViewModel {
     search,
     setSearch,
     refresh,
-    openProject: projectId => navigation.navigate('Project', { projectId }),
+    openProject: useCallback(
+      projectId => navigation.navigate('Project', { projectId }),
+      [navigation],
+    ),
     startProject: () => navigation.navigate('NewProject'),
   };
 }

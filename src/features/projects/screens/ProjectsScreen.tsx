@@ -84,10 +84,7 @@ export function ProjectsScreen(): ReactElement {
         data={matches}
         keyExtractor={({ project }) => project.id}
         renderItem={({ item }) => (
-          <ProjectTile
-            listed={item}
-            onPress={() => openProject(item.project.id)}
-          />
+          <ProjectTile {...item} onPress={openProject} />
         )}
         ListEmptyComponent={
           loading ? <LoadingState query={loading} /> : emptyState
