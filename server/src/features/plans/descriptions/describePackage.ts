@@ -1,5 +1,6 @@
 import {
   draftLine,
+  hasWorkToDo,
   itemKey,
   lineDraftSchema,
   type BookSearch,
@@ -85,10 +86,12 @@ function toItems(
       working: { basis: 'assumed', terms: [] },
     })),
   ];
-  return items.filter(
-    (item, index) =>
-      items.findIndex(({ label }) => label === item.label) === index,
-  );
+  return items
+    .filter(hasWorkToDo)
+    .filter(
+      (item, index) =>
+        items.findIndex(({ label }) => label === item.label) === index,
+    );
 }
 
 /** The model fits the usual work to the note. Our code measures it and words the description. */
