@@ -12,6 +12,7 @@ export { BackHeader, TabHeader } from './components/Header';
 export { Icon, Spinner } from './components/Icon';
 export { IconButton } from './components/IconButton';
 export { IconRow, IconTile } from './components/IconRow';
+export { LiveText } from './components/LiveText';
 export { LoadingState, type Loading } from './components/LoadingState';
 export { Logo } from './components/Logo';
 export { ErrorNotice, Notice } from './components/Notice';

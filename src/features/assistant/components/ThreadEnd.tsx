@@ -5,9 +5,9 @@ import {
   Chip,
   errorMessage,
   ErrorNotice,
+  LiveText,
   Notice,
   Spinner,
-  Text,
 } from '../../../shared/ui';
 import type { AssistantViewModel } from '../hooks/useAssistantScreen';
 import { Bubble } from './Bubble';
@@ -28,9 +28,7 @@ export function ThreadEnd({
     return (
       <View className="my-1.5 flex-row items-center gap-2.5 self-start rounded-2xl bg-muted px-3.5 py-2.5">
         <Spinner tone="muted" />
-        <Text tone="muted" aria-live="polite">
-          {t('assistant.thinking')}
-        </Text>
+        <LiveText tone="muted">{t('assistant.thinking')}</LiveText>
       </View>
     );
   }

@@ -2,7 +2,7 @@ import { PDF_MIME_TYPE, type EnergyCertificate } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Spinner, Text } from '../../../shared/ui';
+import { Button, LiveText, Spinner, Text } from '../../../shared/ui';
 import { FileThumbnail, UploadProgress } from '../../../shared/ui/files';
 import type { CertificateImport } from '../hooks/useCertificateImport';
 
@@ -23,9 +23,9 @@ function Progress({
     return (
       <View className="items-center gap-2">
         <Spinner />
-        <Text role="heading" size="lg" weight="bold" aria-live="polite">
+        <LiveText role="heading" size="lg" weight="bold">
           {t('certificate.status.analysing')}
-        </Text>
+        </LiveText>
         <Text tone="muted" className="text-center">
           {t(
             importing.isRunning ? 'certificate.patience' : 'certificate.paused',
@@ -36,9 +36,9 @@ function Progress({
   }
   return (
     <>
-      <Text role="alert" size="lg" weight="bold" className="text-center">
+      <LiveText role="alert" size="lg" weight="bold" className="text-center">
         {t('certificate.status.failed')}
-      </Text>
+      </LiveText>
       <Text tone="muted" className="mb-3 text-center">
         {t(`errors.${failure}`, { defaultValue: t('errors.unexpected') })}
       </Text>

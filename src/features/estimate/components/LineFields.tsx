@@ -39,7 +39,6 @@ export function LineFields({ form }: { form: LineForm }): ReactElement {
         name="description"
         label={t('estimate.form.description')}
         multiline
-        className="max-h-32"
       />
       <FieldRow>
         <FormField

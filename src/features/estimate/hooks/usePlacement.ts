@@ -34,7 +34,8 @@ export interface Placement {
   zone: Selection;
   /** The zone's packages, then the trades that have none there yet. */
   workPackage: Selection;
-  newZoneName?: { value: string; onChangeText: (text: string) => void };
+  /** Not `value`: a sheet gets new props a render late, and a phone would undo each keystroke meanwhile. */
+  newZoneName?: { defaultValue: string; onChangeText: (text: string) => void };
   hasChanged: boolean;
   destination: Destination;
   trade: Trade;
@@ -113,7 +114,7 @@ export function usePlacement(line?: LineItem): Placement {
       onSelect: choosePackage,
     },
     newZoneName: isNewZone
-      ? { value: newZoneName, onChangeText: setNewZoneName }
+      ? { defaultValue: newZoneName, onChangeText: setNewZoneName }
       : undefined,
     hasChanged: !isEqual(chosen, opening),
     destination: { packageId: workPackage?.id, zoneId: zone?.id, room },

@@ -76,7 +76,6 @@ export function OfferSheet(props: Props): ReactElement {
         name="note"
         label={t('offers.form.note')}
         multiline
-        className="max-h-32"
       />
       <QuoteField fileName={sheet.quoteName} onChoose={sheet.chooseQuote} />
       {offer && isAskingToDelete && (

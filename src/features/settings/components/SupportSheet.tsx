@@ -35,7 +35,7 @@ export function SupportSheet({ email, onClose }: Props): ReactElement {
         placeholder={t('settings.support.messageExample')}
         multiline
         textAlignVertical="top"
-        className="h-36"
+        className="min-h-36"
       />
     </FormSheet>
   );

@@ -9,11 +9,17 @@ export function PictureFrame({
   aspectRatio = USUAL_ASPECT_RATIO,
   ...props
 }: ViewProps & { aspectRatio?: number }): ReactElement {
+  // Two views, since a phone takes the height from the width before `maxWidth` has narrowed it.
   return (
     <View
-      {...props}
-      className="w-full self-center overflow-hidden rounded-2xl bg-muted"
-      style={{ aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }}
-    />
+      className="w-full self-center"
+      style={{ maxWidth: MAX_HEIGHT * aspectRatio }}
+    >
+      <View
+        {...props}
+        className="w-full overflow-hidden rounded-2xl bg-muted"
+        style={{ aspectRatio }}
+      />
+    </View>
   );
 }

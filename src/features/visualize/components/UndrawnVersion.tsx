@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   errorMessage,
+  LiveText,
   Notice,
   Spinner,
   Text,
@@ -43,11 +44,11 @@ export function UndrawnVersion({
         {isOnItsWay && (
           <View className="flex-1 items-center justify-center gap-1 bg-slate-900/70 p-4">
             <Spinner tone="onPrimary" />
-            <Text aria-live="polite" weight="semibold" tone="onPrimary">
+            <LiveText weight="semibold" tone="onPrimary">
               {isBeingRendered(version)
                 ? t(`visualize.status.${version.status}`)
                 : t('visualize.sending')}
-            </Text>
+            </LiveText>
             <Text size="sm" tone="onPrimary" className="text-center">
               {t('visualize.freeToLeave')}
             </Text>

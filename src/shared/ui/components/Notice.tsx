@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { errorMessage } from '../errorMessage';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONES, type Tone } from '../theme/tones';
 import type { Toast } from '../toasts';
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 interface Props extends Toast {
@@ -23,14 +23,15 @@ export function Notice({
   tone = 'warning',
   icon = TriangleAlert,
 }: Props): ReactElement {
+  const Message = tone === 'destructive' ? LiveText : Text;
   return (
     <View
       className={`flex-row items-center gap-2.5 rounded-xl px-3 ${TONES[tone].tint}`}
     >
       <Icon icon={icon} tone={tone} size={18} />
-      <Text role="alert" size="sm" tone={tone} className="flex-1 py-2.5">
+      <Message role="alert" size="sm" tone={tone} className="flex-1 py-2.5">
         {message}
-      </Text>
+      </Message>
       {action && (
         <Pressable
           role="button"
@@ -55,16 +56,14 @@ export function ErrorNotice({
   onRetry?: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const message = error ? errorMessage(error, t) : undefined;
-  useAnnouncement(message);
-  if (!message) {
+  if (!error) {
     return null;
   }
   return (
     <Notice
       tone="destructive"
       icon={CircleAlert}
-      message={message}
+      message={errorMessage(error, t)}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -53,6 +53,7 @@ export function Sheet({
     <Overlay>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         className="flex-1 justify-end bg-black/50"
       >
         <Pressable

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Toast } from '../toasts';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export function Snackbar({ message, action }: Toast): ReactElement {
-  useAnnouncement(message);
-
   return (
     <View className="w-full max-w-xl flex-row items-center gap-3 self-center rounded-xl bg-foreground px-4">
-      <Text role="alert" size="sm" tone="inverse" className="flex-1 py-3.5">
+      <LiveText role="alert" size="sm" tone="inverse" className="flex-1 py-3.5">
         {message}
-      </Text>
+      </LiveText>
       {action && (
         <Pressable
           role="button"

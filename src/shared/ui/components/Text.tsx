@@ -6,6 +6,9 @@ import {
 } from 'react-native';
 import { TONES, type Tone } from '../theme/tones';
 
+/** Twice is what WCAG asks for. iOS goes on to 3.6, where headers and footers fill the screen. */
+export const LARGEST_TEXT_SCALE = 2;
+
 const SIZES = {
   xs: 'text-xs',
   sm: 'text-sm',
@@ -43,6 +46,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       className={`font-sans ${SIZES[size]} ${WEIGHTS[weight]} ${TONES[tone].text} ${className}`}
     />

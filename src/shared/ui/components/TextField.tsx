@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../theme/theme';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
+import { LARGEST_TEXT_SCALE, Text } from './Text';
 
 interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -28,6 +28,7 @@ export function InputBox({
     >
       {leading}
       <TextInput
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={palette['muted-foreground']}
         {...input}
         onFocus={() => setIsFocused(true)}
@@ -60,7 +61,6 @@ export function TextField({
   trailing,
   ...input
 }: TextFieldProps): ReactElement {
-  useAnnouncement(error && `${label}, ${error}`);
   const unit = suffix ? (
     <Text size="sm" tone="muted" className="-ml-2 pr-3">
       {suffix}
@@ -80,14 +80,16 @@ export function TextField({
       <InputBox
         aria-label={label}
         accessibilityHint={error ?? hint}
+        // iOS leaves a field that scrolls under the keyboard, so a long text makes it grow instead.
+        scrollEnabled={false}
         {...input}
         hasError={Boolean(error)}
         trailing={trailing ?? unit}
       />
       {error ? (
-        <Text role="alert" size="sm" tone="destructive">
+        <LiveText role="alert" size="sm" tone="destructive">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
       {hint && !error ? (
         <Text size="xs" tone="muted">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
-import { Text } from '../components/Text';
+import { LiveText } from '../components/LiveText';
 
 interface Props {
   onDiscard: () => void;
@@ -14,7 +14,7 @@ export function DiscardQuestion({ onDiscard, onKeep }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-3">
-      <Text role="alert">{t('common.discardQuestion')}</Text>
+      <LiveText role="alert">{t('common.discardQuestion')}</LiveText>
       <ButtonRow>
         <Button
           variant="destructive"
