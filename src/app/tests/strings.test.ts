@@ -35,3 +35,9 @@ it.each([
 
   expect(await screen.findByRole('button', { name: button })).toBeVisible();
 });
+
+it('keeps French punctuation on the line of its word', () => {
+  const french = JSON.stringify(createI18n().getDataByLanguage('fr'));
+
+  expect(french.match(/« .{10}|.{10} [:;?!»%]/g)).toBeNull();
+});
