@@ -46,7 +46,7 @@ export function DescriptionSheet({
         hint={t('plans.package.formatting')}
         multiline
         textAlignVertical="top"
-        className="h-72"
+        className="min-h-72"
       />
     </FormSheet>
   );

@@ -46,6 +46,8 @@ function Row({
       }
     >
       <View
+        // Or fading the row would move the handle to another native parent, under the finger.
+        collapsable={false}
         className={`flex-row items-center pr-1 ${rowFrame(row)} ${isDragged ? 'opacity-40' : ''}`}
       >
         <DragHandle row={row} drag={drag} />

@@ -60,7 +60,6 @@ export function ZoneSheet({ zone, onClose }: Props): ReactElement {
         name="note"
         label={t('plans.note')}
         multiline
-        className="max-h-32"
       />
     </FormSheet>
   );
