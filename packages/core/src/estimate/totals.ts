@@ -1,4 +1,9 @@
-import { divideToCents, multiplyToCents, sumAmounts } from '../money';
+import {
+  divideToCents,
+  multiplyToCents,
+  sumAmounts,
+  sumWholeCents,
+} from '../money';
 import type { LineDraft } from '../records';
 import type { Quality } from '../vocabulary';
 import { isPriced, lineTotal } from './lines';
@@ -13,7 +18,7 @@ export interface EstimateTotals {
 }
 
 export function sumLines(lines: readonly LineDraft[]): number {
-  return sumAmounts(lines.filter(isPriced).map(lineTotal));
+  return sumWholeCents(lines.filter(isPriced).map(lineTotal));
 }
 
 export function computeTotals(
