@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '@aplomb/core';
+import { AI_TIMEOUT_MS, BYTES_PER_MB } from '@aplomb/core';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import {
@@ -16,12 +16,15 @@ import {
 import { acceptEmptyJson } from '../shared/http/acceptEmptyJson';
 import type { Api } from '../shared/http/Api';
 import { ApiError } from '../shared/http/ApiError';
+import { ignoreNullFields } from '../shared/http/ignoreNullFields';
 import { replyWithError } from '../shared/http/replyWithError';
 import type { ServerContext } from '../shared/ServerContext';
 import { addFeatureRoutes } from './features';
 import { loggerOptions, type LogOptions } from './logging';
 
 const JSON_BODY_LIMIT = 8 * BYTES_PER_MB;
+/** A phone that loses its network in mid-upload says nothing, and would hold its file and any shutdown for ever. */
+const LONGEST_SILENCE_MS = AI_TIMEOUT_MS + 5_000;
 
 export interface ApiOptions {
   log: LogOptions;
@@ -33,6 +36,7 @@ export function createApi({ log, trustedProxies }: ApiOptions): Api {
   const api = Fastify({
     logger: loggerOptions(log),
     bodyLimit: JSON_BODY_LIMIT,
+    connectionTimeout: LONGEST_SILENCE_MS,
     trustProxy: trustedProxies,
     // Fastify's own reply would quote the address.
     frameworkErrors: (_error, request, reply) =>
@@ -49,6 +53,7 @@ export function createApi({ log, trustedProxies }: ApiOptions): Api {
     throw new ApiError('not_found', 'There is no such route.');
   });
   acceptEmptyJson(api);
+  ignoreNullFields(api);
   return api;
 }
 

@@ -40,6 +40,7 @@ async function serve(): Promise<void> {
     createAuthenticator: passwordAuthenticator,
     fileStore: await openFilesFolder(env.FILES_DIR),
     ai: connectModels(env),
+    hasImageModel: env.IMAGE_AI_URL !== undefined,
     mailer: new SmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     supportEmail: env.SUPPORT_EMAIL,
     log: { level: env.LOG_LEVEL },

@@ -22,6 +22,8 @@ export interface ServerOptions extends ApiOptions {
   createAuthenticator: (db: Database) => Authenticator;
   fileStore: FileStore;
   ai: AiClient;
+  /** If false, a render is refused at once instead of failing in its queue. */
+  hasImageModel?: boolean;
   mailer: Mailer;
   supportEmail: string;
 }
@@ -65,6 +67,7 @@ export async function startServer(
     ),
     fileStore: options.fileStore,
     ai: options.ai,
+    hasImageModel: options.hasImageModel ?? true,
     mailer: options.mailer,
     supportEmail: options.supportEmail,
     workers: new WorkerPool(),

@@ -11,6 +11,7 @@ export interface ServerContext {
   db: Database;
   fileStore: FileStore;
   ai: AiClient;
+  hasImageModel: boolean;
   mailer: Mailer;
   supportEmail: string;
   workers: WorkerPool;

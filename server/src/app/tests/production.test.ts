@@ -147,6 +147,20 @@ describe('the production server', () => {
     });
   });
 
+  it('queues no render when no image model is set up', async () => {
+    const owner = await Caller.signUp(urls[0]);
+    const photo = await owner.upload((await owner.createProject()).id, PHOTO);
+
+    const reply = await owner.send('POST', '/ai/render', {
+      photoKey: photo.body.key,
+    });
+
+    expect(reply).toMatchObject({
+      status: 503,
+      body: { code: 'ai_unavailable' },
+    });
+  });
+
   it('answers the call under way before it stops', async () => {
     const server = runServer();
     const call = request(`${await server.printed(LISTENING)}/auth/reset`, {

@@ -16,6 +16,9 @@ import { requireFile } from '../files';
 import { listRecords, requireProject, writeRecords } from '../records';
 import { RENDER_ATTEMPTS } from './runRender';
 
+/** A reset code or a purge must not wait behind a backlog of renders. */
+const AFTER_OTHER_JOBS = 1;
+
 async function isIdTaken(
   tx: Queryable,
   ownerId: string,
@@ -105,6 +108,7 @@ export function queueRender(
       {
         queueName: queueNameOf(ownerId, projectId),
         maxAttempts: RENDER_ATTEMPTS,
+        priority: AFTER_OTHER_JOBS,
       },
     );
     return queued;

@@ -12,6 +12,8 @@ interface JobOptions {
   /** Jobs that share a queue run one at a time, in order, across all server processes. */
   queueName?: string;
   maxAttempts?: number;
+  /** Among the jobs that are due, the lowest goes first. The default is 0. */
+  priority?: number;
 }
 
 /** Queues a durable job. Inside a transaction, the job exists only if that commits. */
@@ -28,6 +30,7 @@ export async function addJob(
       flags => string_to_array(${payload.ownerId ?? null}, ','),
       queue_name => ${options.queueName ?? null},
       run_at => clock_timestamp() + ${options.delayMs ?? 0} * interval '1 millisecond',
-      max_attempts => ${options.maxAttempts ?? null}
+      max_attempts => ${options.maxAttempts ?? null},
+      priority => ${options.priority ?? null}
     )`);
 }

@@ -1,7 +1,7 @@
 import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
 import type { ServerContext } from '../ServerContext';
 
-const CONCURRENT_JOBS = 8;
+export const CONCURRENT_JOBS = 8;
 const POLL_INTERVAL_MS = 500;
 
 export async function startJobs(

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { eventually } from '../../../../../test/support/server/eventually';
 import { setUpServer } from '../../../../../test/support/server/setUpServer';
 import { testServerOptions } from '../../../../../test/support/server/testServerOptions';
 import { startServer } from '../../../app/startServer';
 import { ApiError } from '../../../shared/http/ApiError';
 import { freeAbandonedJobs } from '../../../shared/jobs/freeAbandonedJobs';
+import { CONCURRENT_JOBS } from '../../../shared/jobs/startJobs';
 import { aPicture, aRoomOf } from './studio';
 
 const server = setUpServer();
@@ -59,6 +61,28 @@ it('answers 202 with the queued rendering', async () => {
     body: { type: 'rendering', status: 'queued', version: 1 },
   });
   await noJobsLeft();
+});
+
+it('takes a null parent for none', async () => {
+  expect((await room.request({ parentId: null })).status).toBe(202);
+  await noJobsLeft();
+});
+
+it('mails a reset code ahead of the renders that wait', async () => {
+  holdSlowRenders();
+  const { email } = room.owner.user;
+  let endFirstRender;
+  server.ai.onEdit = vi
+    .fn(server.ai.onEdit)
+    .mockReturnValueOnce(new Promise(resolve => (endFirstRender = resolve)));
+  for (let count = 0; count <= CONCURRENT_JOBS; count++) {
+    await (await aRoomOf(room.owner)).render({ prompt: 'slow' });
+  }
+  await room.owner.send('POST', '/auth/reset', { email });
+
+  endFirstRender(aPicture('red'));
+
+  await eventually(() => expect(server.outbox.about(email)).toHaveLength(1));
 });
 
 it("runs a project's renders one at a time and in order, across two servers", async () => {
