@@ -30,8 +30,11 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-/** An absent field stays as it is. An empty company removes it. */
-export const profileChangesSchema = profileSchema.partial();
+/** An absent field stays as it is. An empty or null company removes it. */
+export const profileChangesSchema = profileSchema
+  .extend({ company: profileSchema.shape.company.nullable() })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const userSchema = z.object({
   id: z.string(),

@@ -1,7 +1,8 @@
-import type { Profile, SignUpRequest, User } from '@aplomb/core';
+import type { ProfileChanges, SignUpRequest, User } from '@aplomb/core';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../shared/database/openDatabase';
 import { users } from '../../shared/database/schema';
+import { accountGone } from '../../shared/http/accountGone';
 import { ApiError } from '../../shared/http/ApiError';
 import { hashSecret } from './hashing';
 
@@ -47,7 +48,7 @@ export async function createUser(
 export async function changeProfile(
   db: Queryable,
   user: User,
-  changes: Partial<Profile>,
+  changes: ProfileChanges,
 ): Promise<User> {
   if (Object.keys(changes).length === 0) {
     return user;
@@ -58,7 +59,7 @@ export async function changeProfile(
     .where(eq(users.id, user.id))
     .returning();
   if (!row) {
-    throw new ApiError('unauthorized', 'This account no longer exists.');
+    throw accountGone();
   }
   return toUser(row);
 }

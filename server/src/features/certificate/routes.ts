@@ -1,4 +1,8 @@
-import { certificateReplySchema, certificateRequestSchema } from '@aplomb/core';
+import {
+  certificateReplySchema,
+  certificateRequestSchema,
+  PDF_MIME_TYPE,
+} from '@aplomb/core';
 import { replyDeadline } from '../../shared/ai/replyDeadline';
 import type { Api } from '../../shared/http/Api';
 import { ApiError } from '../../shared/http/ApiError';
@@ -21,7 +25,7 @@ export function addCertificateRoutes(api: Api, context: ServerContext): void {
       const signal = callerSignal(reply);
       const deadline = replyDeadline();
       const file = await requireFile(context.db, user.id, body.fileKey);
-      if (file.mimeType !== 'application/pdf') {
+      if (file.mimeType !== PDF_MIME_TYPE) {
         throw new ApiError('unsupported_file', 'A certificate must be a PDF.');
       }
       return analyseCertificate(context, {

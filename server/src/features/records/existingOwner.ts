@@ -1,9 +1,9 @@
-import { ApiError } from '../../shared/http/ApiError';
+import { accountGone } from '../../shared/http/accountGone';
 
 /** The owner's row. The account may have been deleted since its token was checked. */
 export function existingOwner<Row>([owner]: Row[]): Row {
   if (!owner) {
-    throw new ApiError('unauthorized', 'This account no longer exists.');
+    throw accountGone();
   }
   return owner;
 }

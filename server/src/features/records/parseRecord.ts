@@ -46,7 +46,7 @@ export function parseRecord(
   if (error) {
     const problems = error.issues
       .slice(0, 5)
-      .map(issue => `${issue.path.join('.')}: ${issue.message}`);
+      .map(issue => `${issue.path.join('.') || 'record'}: ${issue.message}`);
     return new ApiError('invalid_record', problems.join('; '));
   }
   if (isTooFarAhead(record.updatedAt, now.getTime())) {

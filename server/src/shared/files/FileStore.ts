@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream';
 export interface FileStore {
   /** Stores all of the content, or nothing. */
   write(blobId: string, content: Readable): Promise<void>;
+  /** Fails with `not_found` if the id is not stored. */
   read(blobId: string): Promise<Readable>;
   /** Does nothing if the id is not stored. */
   remove(blobId: string): Promise<void>;

@@ -3,7 +3,15 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { ApiError } from '../http/ApiError';
 import type { FileStore } from './FileStore';
+
+/** A row can outlive its bytes: while a file is being removed, or after a restore. */
+function refuseIfMissing(error: NodeJS.ErrnoException): never {
+  throw error.code === 'ENOENT'
+    ? new ApiError('not_found', 'This file is no longer stored.')
+    : error;
+}
 
 export class FolderFileStore implements FileStore {
   constructor(private readonly folder: string) {}
@@ -23,7 +31,7 @@ export class FolderFileStore implements FileStore {
   }
 
   async read(blobId: string): Promise<Readable> {
-    const file = await open(this.pathOf(blobId));
+    const file = await open(this.pathOf(blobId)).catch(refuseIfMissing);
     return file.createReadStream();
   }
 

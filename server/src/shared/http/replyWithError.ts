@@ -1,8 +1,11 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { sqlStateOf } from '../database/openDatabase';
+import { accountGone } from './accountGone';
 import { ApiError } from './ApiError';
 
 const NUL_IN_TEXT = '22021';
+/** Every foreign key is to a user. */
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
@@ -10,6 +13,9 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   }
   if (sqlStateOf(error) === NUL_IN_TEXT) {
     return new ApiError('invalid_request', 'A value holds a NUL character.');
+  }
+  if (sqlStateOf(error) === FOREIGN_KEY_VIOLATION) {
+    return accountGone();
   }
   if (error.statusCode === 413) {
     return new ApiError('too_large', error.message);

@@ -32,13 +32,16 @@ describe('changing the profile', () => {
     });
   });
 
-  it('removes a company that is sent empty', async () => {
-    const owner = await server.signUp({ company: 'Studio' });
+  it.each([' ', null])(
+    'removes a company that is sent as %j',
+    async company => {
+      const owner = await server.signUp({ company: 'Studio' });
 
-    const { body } = await owner.send('PATCH', '/account', { company: ' ' });
+      const { body } = await owner.send('PATCH', '/account', { company });
 
-    expect(body).toEqual({ ...owner.user, company: undefined });
-  });
+      expect(body).toEqual({ ...owner.user, company: undefined });
+    },
+  );
 
   it('leaves the email and id alone', async () => {
     const owner = await server.signUp();

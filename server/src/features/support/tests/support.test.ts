@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { describe, expect, it } from 'vitest';
 import type { Caller } from '../../../../../test/support/Caller';
 import { eventually } from '../../../../../test/support/server/eventually';
@@ -22,6 +24,25 @@ async function mailFrom({ user }: Caller) {
 }
 
 describe('a support ticket', () => {
+  it('is refused if its account is deleted while it is on its way', async () => {
+    const owner = await server.signUp();
+    const call = request(`${server.running.url}/support`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${owner.token}`,
+        'content-type': 'application/json',
+        expect: '100-continue',
+      },
+    });
+    const answered = once(call, 'response');
+    await once(call, 'continue');
+
+    await owner.send('DELETE', '/account');
+    call.end(JSON.stringify(TICKET));
+
+    expect(await answered).toMatchObject([{ statusCode: 401 }]);
+  });
+
   it('is stored', async () => {
     const owner = await server.signUp();
 

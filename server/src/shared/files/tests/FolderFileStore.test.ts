@@ -39,3 +39,7 @@ it('leaves nothing of a removed file', async () => {
 
   expect(await readdir(folder)).toEqual([]);
 });
+
+it('answers not_found for bytes that are gone', async () => {
+  await expect(store.read('plan')).rejects.toMatchObject({ code: 'not_found' });
+});
