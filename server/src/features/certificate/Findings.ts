@@ -8,8 +8,6 @@ import type {
 export interface PrintedWork {
   printed: string;
   isForCoOwnership: boolean;
-  /** Only a model gives one. */
-  title?: string;
 }
 
 export interface PrintedPack extends Omit<WorksPack, 'works'> {

@@ -32,7 +32,7 @@ export async function analyseCertificate(
   >(READ_DOCUMENT, { bytes, deadline: deadline - SLOWEST_PAGE_MS }, signal);
 
   const model = new OptionalModel(context, signal, deadline);
-  const answer = unread && (await askForReading(model, unread, language));
+  const answer = unread && (await askForReading(model, unread));
   const { label, ghgClass, kwhPerM2Year, surfaceM2, ...lists } =
     unread && answer ? fillGaps(findings, answer, unread.text) : findings;
   if (!label) {

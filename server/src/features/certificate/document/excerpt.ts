@@ -3,6 +3,7 @@ import { drawAsJpeg } from '../../../shared/documents/Sheet';
 import type { Excerpt } from '../Findings';
 import type { Bundle } from './Bundle';
 import { findLine } from './lines';
+import { CERTIFICATE_NAME } from './names';
 import { fromLayer, fromScan, type ReadPage } from './Page';
 
 /** A self-hosted model's context is small. */
@@ -10,8 +11,6 @@ const MOST_PAGES = 4;
 const MOST_CHARACTERS_A_PAGE = 5_000;
 const IMAGE_SIDE_PIXELS = 1_280;
 
-const CERTIFICATE_NAME =
-  /performance energetique|energy (performance|rating)|energieausweis|energielabel|energieprestatie|prestazione energetica|eficiencia energetica|certificado energetico/;
 const ENERGY_PER_SURFACE =
   /kwh\W{0,3}(ep)?\W{0,3}(\/|per|par)\W{0,3}(m|square)/;
 const SURFACE = /\d ?(m[2?*"]|square met)/;

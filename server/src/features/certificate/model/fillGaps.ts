@@ -1,4 +1,10 @@
-import { energyClassSchema, LIMITS, type HeatLoss } from '@aplomb/core';
+import {
+  energyClassSchema,
+  foldText,
+  LIMITS,
+  type HeatLoss,
+} from '@aplomb/core';
+import { FOREIGN_NAME, FRENCH_NAME } from '../document/names';
 import type { Findings, PrintedPack } from '../Findings';
 import {
   isCloseTo,
@@ -18,7 +24,17 @@ import { BEFORE_2021 } from '../rules/thresholds';
 import type { ModelReading } from './askForReading';
 import { Printed } from './Printed';
 
-const LONGEST_TITLE = 120;
+/** A model mistakes the country, which decides how its label is checked. The document's own name settles it. */
+function checkedKind(
+  { kind }: ModelReading,
+  documentText: string,
+): ModelReading['kind'] {
+  const text = foldText(documentText);
+  if (FRENCH_NAME.test(text)) {
+    return kind === 'foreign' ? 'french' : kind;
+  }
+  return FOREIGN_NAME.test(text) ? 'foreign' : kind;
+}
 
 /** The classes that French rules allow for these figures, one set for each table that may apply. */
 function allowedClasses(
@@ -88,12 +104,8 @@ function checkedPacks(
       return {
         cost: hasCost ? { min, max, currency } : undefined,
         works: works
-          .filter(work => printed.hasMostWords(work.printed))
-          .map(work => ({
-            printed: work.printed,
-            title: work.title.trim().slice(0, LONGEST_TITLE) || undefined,
-            isForCoOwnership: false,
-          })),
+          .filter(work => printed.hasMostWords(work))
+          .map(work => ({ printed: work, isForCoOwnership: false })),
       };
     })
     .filter(pack => pack.works.length > 0);
@@ -138,7 +150,8 @@ export function fillGaps(
   const surfaceM2 =
     own.surfaceM2 ?? checkedSurface(printed.figure(answer.surfaceM2), kwh, own);
   const figures = { kwh, co2: answer.co2PerM2Year ?? undefined };
-  const classes = checkedClasses(answer, figures, surfaceM2);
+  const kind = checkedKind(answer, documentText);
+  const classes = checkedClasses({ ...answer, kind }, figures, surfaceM2);
   return {
     label: own.label ?? classes.label,
     ghgClass: own.ghgClass ?? classes.ghgClass,

@@ -26,6 +26,14 @@ describe('a French certificate', () => {
     ).toBeUndefined();
   });
 
+  it('is held to the thresholds though the model calls it foreign', () => {
+    const answer = { ...FRENCH, kind: 'foreign', label: 'B' };
+
+    expect(
+      fill({}, answer, 'Diagnostic de performance énergétique 200 kWh').label,
+    ).toBeUndefined();
+  });
+
   it('takes an energy figure from a picture when the total confirms it', () => {
     const own = { kwhPerYear: 20_050, surfaceM2: 100 };
 
@@ -65,7 +73,7 @@ describe('a French certificate', () => {
 describe('a foreign certificate', () => {
   const TEXT = '120 kWh/m² a year\nNew condensing boiler £2,400 - £3,100';
   const BOILER = {
-    works: [{ printed: 'New condensing boiler', title: 'Fit a new boiler' }],
+    works: ['New condensing boiler'],
     costMin: 2_400,
     costMax: 3_100,
     currency: 'GBP',
@@ -76,6 +84,14 @@ describe('a foreign certificate', () => {
       label: 'F',
       kwhPerM2Year: 120,
     });
+  });
+
+  it('keeps its label though the model calls it French', () => {
+    const answer = { kind: 'french', label: 'F', kwhPerM2Year: 120 };
+
+    expect(
+      fill({}, answer, `Energy performance certificate ${TEXT}`).label,
+    ).toBe('F');
   });
 
   it.each(['A+++', 'H'])('has no label when it is rated %s', label => {
@@ -107,7 +123,7 @@ describe('a foreign certificate', () => {
   });
 
   it('loses a work that it does not mention', () => {
-    const works = [{ printed: 'Wind turbine', title: 'Fit a wind turbine' }];
+    const works = ['Wind turbine'];
 
     expect(fill({}, { packs: [{ ...BOILER, works }] }, TEXT).packs).toEqual([]);
   });

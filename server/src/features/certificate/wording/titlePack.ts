@@ -7,8 +7,7 @@ export function titlePack(pack: PrintedPack, language: Language): WorksPack {
   const kinds = findWorkKinds(pack.works.map(work => work.printed));
   const titled = pack.works.map((work, index) => ({
     ...work,
-    title:
-      kinds[index]?.[language] ?? work.title ?? work.printed.replace(/\.$/, ''),
+    title: kinds[index]?.[language] ?? work.printed.replace(/\.$/, ''),
   }));
   const byTitle = groupBy(titled, work => work.title);
   const works = [...byTitle].map(([title, rows]) => ({
