@@ -30,6 +30,7 @@ export function addFeatureRoutes(api: Api, context: ServerContext): void {
 /** The tasks that run by the clock, once across all server processes. */
 export const CRONTAB = [
   '0 * * * * removeExpiredRows',
+  '0 * * * * removeUnfinishedFiles',
   '* * * * * freeAbandonedJobs',
 ].join('\n');
 
@@ -40,5 +41,6 @@ export function featureTasks(context: ServerContext): TaskList {
     ...renderTasks(context),
     ...supportTasks(context),
     freeAbandonedJobs: () => freeAbandonedJobs(context.db),
+    removeUnfinishedFiles: () => context.fileStore.removeUnfinished?.(),
   };
 }

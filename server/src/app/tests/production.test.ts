@@ -46,6 +46,11 @@ async function aUserOfBoth() {
   return { first, second: new Caller(urls[1], first.token, first.user) };
 }
 
+async function uploadPhoto(owner: Caller) {
+  const project = await owner.createProject();
+  return (await owner.upload(project.id, PHOTO)).body.key;
+}
+
 // Both start at once on an empty database, so both find it to migrate.
 beforeAll(async () => {
   urls = await Promise.all([
@@ -79,18 +84,23 @@ describe('two server processes', () => {
     expect((await second.send('GET', '/account')).status).toBe(401);
   });
 
-  it('share a file, until its account is deleted', async () => {
+  it('share a file', async () => {
     const { first, second } = await aUserOfBoth();
-    const { body } = await first.upload(
-      (await first.createProject()).id,
-      PHOTO,
-    );
-    expect((await second.download(body.key)).status).toBe(200);
+
+    const key = await uploadPhoto(first);
+
+    expect((await second.download(key)).status).toBe(200);
+  });
+
+  it('each remove the files that the other stored', async () => {
+    const { first, second } = await aUserOfBoth();
+    const before = await readdir(settings.FILES_DIR);
+    await uploadPhoto(first);
 
     await second.send('DELETE', '/account');
 
     await eventually(async () =>
-      expect(await readdir(settings.FILES_DIR)).toEqual([]),
+      expect(await readdir(settings.FILES_DIR)).toEqual(before),
     );
   });
 
@@ -149,11 +159,9 @@ describe('the production server', () => {
 
   it('queues no render when no image model is set up', async () => {
     const owner = await Caller.signUp(urls[0]);
-    const photo = await owner.upload((await owner.createProject()).id, PHOTO);
+    const photoKey = await uploadPhoto(owner);
 
-    const reply = await owner.send('POST', '/ai/render', {
-      photoKey: photo.body.key,
-    });
+    const reply = await owner.send('POST', '/ai/render', { photoKey });
 
     expect(reply).toMatchObject({
       status: 503,

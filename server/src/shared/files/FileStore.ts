@@ -8,4 +8,6 @@ export interface FileStore {
   read(blobId: string): Promise<Readable>;
   /** Does nothing if the id is not stored. */
   remove(blobId: string): Promise<void>;
+  /** Clears what killed servers left half written, in a store that outlives them. */
+  removeUnfinished?(): Promise<void>;
 }

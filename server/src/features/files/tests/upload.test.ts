@@ -91,11 +91,16 @@ describe('POST /files', () => {
     ['a 25 MB PDF', () => aPdf(25 * BYTES_PER_MB)],
     ['an image past 15 MB', () => aFile('\xff\xd8\xff', LIMITS.imageBytes + 1)],
   ])('refuses %s, and stores none of it', async (_, file) => {
-    const { status, body } = await user.upload(projectId, file());
+    const { status } = await user.upload(projectId, file());
 
     expect(status).toBe(413);
-    expect(body.message).toMatch(/20 MB for a PDF and 15 MB for an image/);
     expect(server.fileStore.blobs.size).toBe(0);
+  });
+
+  it('names the limits when a file is too large', async () => {
+    const { body } = await user.upload(projectId, aPdf(LIMITS.pdfBytes + 1));
+
+    expect(body.message).toMatch(/20 MB for a PDF and 15 MB for an image/);
   });
 
   it('refuses a stated length past the limit before the body has come', async () => {

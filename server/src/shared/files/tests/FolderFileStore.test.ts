@@ -1,9 +1,9 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { FolderFileStore } from '../FolderFileStore';
 
 let folder: string;
@@ -42,4 +42,31 @@ it('leaves nothing of a removed file', async () => {
 
 it('answers not_found for bytes that are gone', async () => {
   await expect(store.read('plan')).rejects.toMatchObject({ code: 'not_found' });
+});
+
+describe('clearing unfinished files', () => {
+  async function leaveFile(name: string, hoursAgo: number) {
+    const writtenAt = new Date(Date.now() - hoursAgo * 3_600_000);
+    await writeFile(path.join(folder, name), 'ground');
+    await utimes(path.join(folder, name), writtenAt, writtenAt);
+  }
+
+  it('removes what a killed server left', async () => {
+    await leaveFile('plan.partial', 1);
+
+    await store.removeUnfinished();
+
+    expect(await readdir(folder)).toEqual([]);
+  });
+
+  it.each([
+    ['an upload under way', 'plan.partial', 0],
+    ['a whole file', 'plan', 1],
+  ])('keeps %s', async (_case, name, hoursAgo) => {
+    await leaveFile(name, hoursAgo);
+
+    await store.removeUnfinished();
+
+    expect(await readdir(folder)).toEqual([name]);
+  });
 });
