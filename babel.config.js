@@ -1,3 +1,5 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = api => {
   // Metro compiles a release as "production". Over plain HTTP, it would send passwords in clear.
   if (api.env('production') && !process.env.API_URL?.startsWith('https://')) {
@@ -6,7 +8,14 @@ module.exports = api => {
     );
   }
   return {
-    presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+    presets: [
+      // Without the version, Babel copies its newer helpers into every file that needs them.
+      [
+        'module:@react-native/babel-preset',
+        { enableBabelRuntime: runtimeVersion },
+      ],
+      'nativewind/babel',
+    ],
     plugins: [
       // zod uses `export * as`, which the React Native preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
