@@ -52,6 +52,10 @@ it.each<[string, Proposal[]]>([
     'a fitting in a bathroom that is priced by its area',
     [aDraft('bathroom-by-area', BATHROOM), aDraft('vanity-unit', BATHROOM)],
   ],
+  [
+    'a room tiled in a home that is floored throughout',
+    [aDraft('laminate-floor', HOME), aDraft('floor-tiling', BATHROOM)],
+  ],
 ])('points out %s', (_name, drafts) => {
   expect(reviewDrafts(drafts).doubles).toMatchObject([
     { lineIds: drafts.map(({ id }) => id) },

@@ -29,6 +29,7 @@ export function findDoubledWork(rooms: RoomWork[]): DoubledWork[] {
       lines: roomLines,
     }),
     ...countedWithTheHome(homeLines, roomLines),
+    ...RIVALS.flatMap(rivals => rivalsOfTheHome(homeLines, roomLines, rivals)),
   ];
 }
 
@@ -74,6 +75,23 @@ function rivalLines(
   const rivals = linesWithCode(lines, codes).filter(isTakenOff);
   return oneOfEachService(rivals).length > 1
     ? [{ key: `${name}:${key}`, reason, lineIds: idsOf(rivals) }]
+    : [];
+}
+
+/** Such as laminate over the whole home, and tiles in its bathroom. */
+function rivalsOfTheHome(
+  homeLines: ReviewedLine[],
+  roomLines: ReviewedLine[],
+  { name, codes, reason }: Rivals,
+): DoubledWork[] {
+  const throughout = linesWithCode(homeLines, codes).find(isTakenOff);
+  if (!throughout) {
+    return [];
+  }
+  const otherCodes = codes.filter(code => code !== throughout.serviceCode);
+  const rivals = linesWithCode(roomLines, otherCodes).filter(isTakenOff);
+  return rivals.length > 0
+    ? [{ key: `${name}:home`, reason, lineIds: idsOf([throughout, ...rivals]) }]
     : [];
 }
 
