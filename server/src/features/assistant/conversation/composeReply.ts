@@ -9,6 +9,8 @@ import {
 } from '@aplomb/core';
 import { readItems } from '../../../shared/ai/readAnswer';
 import type { Understanding } from '../model/understandRequest';
+import { readRoomSize } from '../text/readFigures';
+import { findRoomKinds } from '../text/roomKinds';
 import { hasWork } from '../work/Job';
 import { proposeWork, type ProposedWork } from '../work/proposeWork';
 import { nextQuestion, withAnswers } from './askQuestions';
@@ -95,12 +97,19 @@ function replyToTalk(
   if (advice) {
     return { text: advice };
   }
-  if (jobs.length + Object.keys(thread.site).length === 0) {
+  // A small model notes a room even for "thanks".
+  const isNamingARoom =
+    jobs.length > 0 && findRoomKinds(thread.requestText).length > 0;
+  const isGivingFacts =
+    Object.keys(thread.site).length > 0 ||
+    (jobs.length > 0 && readRoomSize(thread.requestText) !== undefined);
+  if (!isNamingARoom && !isGivingFacts) {
     return { text: wording.noWork, quickReplies: wording.examples };
   }
   const lines = [...soFar.accepted, ...soFar.waiting];
   const untouched = jobs.filter(
-    job => !lines.some(line => line.room?.name === job.room.name),
+    job =>
+      isNamingARoom && !lines.some(line => line.room?.name === job.room.name),
   );
   return (
     nextQuestion(untouched, conversation) ?? {

@@ -22,6 +22,13 @@ const ADVICE_INSTRUCTIONS = instructions(
       },
     ],
     [inLanguage('en', 'what should I plan for my birthday?'), { advice: null }],
+    [
+      inLanguage('fr', 'à quoi sert une sous-couche ?'),
+      {
+        advice:
+          'Elle bloque le fond et fait accrocher la peinture. Elle est indispensable sur du plâtre neuf.',
+      },
+    ],
   ],
 );
 

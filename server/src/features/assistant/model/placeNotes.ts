@@ -8,7 +8,13 @@ import {
 } from '../text/readFigures';
 import { readCeilingHeight } from '../text/readSite';
 import { isAskingToRedo } from '../text/readWish';
-import { kindOf, ROOM_KINDS, type RoomKind } from '../text/roomKinds';
+import {
+  isBathroomWork,
+  kindOf,
+  ROOM_KINDS,
+  WHOLE_HOME,
+  type RoomKind,
+} from '../text/roomKinds';
 import type { RoomNote } from './noteWishes';
 
 /** Leaves space for a number within the limit of a room's name. */
@@ -26,7 +32,11 @@ function isIndoorRoom({ roomType }: Pick<Room, 'roomType'>): boolean {
 }
 
 /** One of the project's rooms where there is one, so that lines land in its zone. */
-function findRoom(id: string, { soFar, pricing }: Conversation): Room {
+function findRoom(note: RoomNote, { soFar, pricing }: Conversation): Room {
+  const id =
+    note.room === WHOLE_HOME.id && isBathroomWork(note.wishes)
+      ? 'bathroom'
+      : note.room;
   const kind = ROOM_KINDS.find(candidate => candidate.id === id);
   const known = soFar.rooms.findLast(room =>
     kind ? kindOf(room) === kind : foldText(room.name) === foldText(id),
@@ -105,7 +115,7 @@ export function placeNotes(
   let unusedFigures = readFigures(requestText);
 
   for (const note of withSharedWorkOnce(notes)) {
-    const found = findRoom(note.room, conversation);
+    const found = findRoom(note, conversation);
     const kind = kindOf(found);
     const area = findArea(kind, note.m2, unusedFigures);
     unusedFigures = unusedFigures.filter(figure => figure !== area);

@@ -175,3 +175,19 @@ it('cancels the model when the phone gives up', async () => {
 
   await expect.poll(() => server.ai.tasks[0]?.signal.aborted).toBe(true);
 });
+
+it('takes a sink beside a shower for a bathroom basin', async () => {
+  modelNotes(aNote('whole home', null, 'new shower', 'new sink'));
+  const chat = await startChat();
+
+  const reply = await chat.say('A new shower and a new sink');
+
+  expect(lineFor('basin', reply)?.room?.name).toBe('Bathroom');
+});
+
+it('asks nothing about a room that the user never named', async () => {
+  modelNotes(aNote('whole home', null));
+  const chat = await startChat();
+
+  expect((await chat.say('Thanks!')).text).not.toContain('?');
+});

@@ -113,3 +113,16 @@ export function kindOf({ name, roomType }: Room): RoomKind | undefined {
     ofType.find(kind => roomType && kind.name === ROOM_NAMES[roomType])
   );
 }
+
+const BATHING = /\b(bath|bathtub|shower|baignoire|douche)\b/;
+const OTHER_BATHROOM_WORK =
+  /sink|basin|tap|tile|toilet|mirror|lavabo|vasque|robinet|mitigeur|carrel|faience|wc|miroir/;
+
+/** "A new shower and a new sink" names no room, but can only be about one. */
+export function isBathroomWork(wishes: string[]): boolean {
+  const folded = wishes.map(foldText);
+  return (
+    folded.some(wish => BATHING.test(wish)) &&
+    folded.every(wish => BATHING.test(wish) || OTHER_BATHROOM_WORK.test(wish))
+  );
+}

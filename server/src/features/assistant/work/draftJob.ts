@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   draftLine,
   findService,
+  hasWorkToDo,
   partsOf,
   templateServices,
   type LineDraft,
@@ -79,10 +80,12 @@ export function draftJob(job: Job, drafting: Drafting): Priced<Proposal>[] {
       .filter(work => work.quantity)
       .map(work => [work.code, work.quantity]),
   );
-  const listed = servicesOf(job, pricing.book).map(service => {
-    const quantity = quantities.get(service.code);
-    return draftLine(service, { room, quantity, quality, source }, pricing);
-  });
+  const listed = servicesOf(job, pricing.book)
+    .map(service => {
+      const quantity = quantities.get(service.code);
+      return draftLine(service, { room, quantity, quality, source }, pricing);
+    })
+    .filter(hasWorkToDo);
   const unlisted = job.unlisted.map(work => draftUnlisted(work, drafting));
   return [...listed, ...unlisted].map(line => ({
     ...line,
