@@ -63,6 +63,10 @@ export async function addRoutes(
   authenticator: Authenticator,
 ): Promise<void> {
   await api.register(helmet);
+  // The app keeps its own copy, and erases it at sign-out. The phone's HTTP cache would not.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   requireToken(api, authenticator);
   enforceRateLimits(api, context.db);
   api.get(

@@ -60,3 +60,13 @@ it('refuses a key that the database cannot look up', async () => {
 
   expect((await owner.send('GET', '/files/a%00b')).status).toBe(400);
 });
+
+it('lets no cache keep a user’s records', async () => {
+  const { token } = await server.signUp();
+
+  const { headers } = await fetch(`${server.running.url}/records`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});

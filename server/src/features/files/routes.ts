@@ -57,14 +57,10 @@ export function addFileRoutes(api: Api, context: ServerContext): void {
     async ({ user, params }, reply) => {
       const file = await requireFile(db, user.id, params.key);
       const content = await fileStore.read(file.blobId);
-      return (
-        reply
-          .type(file.mimeType)
-          .header('content-length', file.byteCount)
-          // The app keeps its own copy, and erases it at sign-out. An HTTP cache would not.
-          .header('cache-control', 'no-store')
-          .send(content)
-      );
+      return reply
+        .type(file.mimeType)
+        .header('content-length', file.byteCount)
+        .send(content);
     },
   );
 
