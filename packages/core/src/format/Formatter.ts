@@ -20,6 +20,8 @@ const DATE_PATTERNS = {
   short: 'd MMM yyyy',
   full: 'd MMMM yyyy',
 };
+/** Enough for a converted figure to multiply out. */
+const FINE_DECIMALS = 4;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Writes stored values in the user's language and units, for screens and exports alike. */
@@ -29,6 +31,8 @@ export class Formatter {
   private readonly wholeEuros: Intl.NumberFormat;
   private readonly rates: Intl.NumberFormat;
   private readonly decimals: Intl.NumberFormat;
+  private readonly fineEuros: Intl.NumberFormat;
+  private readonly fineDecimals: Intl.NumberFormat;
   private readonly percents: Intl.NumberFormat;
 
   constructor(
@@ -51,6 +55,13 @@ export class Formatter {
     this.decimals = new Intl.NumberFormat(locale, {
       maximumFractionDigits: this.shownDecimals,
     });
+    this.fineEuros = new Intl.NumberFormat(locale, {
+      ...euros,
+      maximumFractionDigits: FINE_DECIMALS,
+    });
+    this.fineDecimals = new Intl.NumberFormat(locale, {
+      maximumFractionDigits: FINE_DECIMALS,
+    });
     this.percents = new Intl.NumberFormat(locale, {
       style: 'percent',
       maximumFractionDigits: 1,
@@ -64,7 +75,8 @@ export class Formatter {
 
   /** €1,440 */
   roundMoney(amount: number): string {
-    return this.wholeEuros.format(amount);
+    // Left to itself, an iPhone rounds a half to the even number.
+    return this.wholeEuros.format(roundHalfUp(amount, 0));
   }
 
   number(value: number): string {
@@ -82,9 +94,21 @@ export class Formatter {
 
   /** 18 m² */
   quantity(stored: number, unit: Unit): string {
-    const plural = stored > 1 ? UNIT_PLURALS[unit]?.[this.language] : undefined;
-    const figure = this.number(this.convert.shownQuantity(stored, unit));
-    return figure + NO_BREAK_SPACE + (plural ?? this.unit(unit));
+    const shown = this.convert.shownQuantity(stored, unit);
+    return this.number(shown) + NO_BREAK_SPACE + this.unitFor(shown, unit);
+  }
+
+  /** 0.164 ft³, for one `perUnit` as the user sees it. */
+  quantityPer(stored: number, unit: Unit, perUnit: Unit): string {
+    const shown = this.convert.shownQuantity(
+      this.convert.storedQuantity(stored, perUnit),
+      unit,
+    );
+    return (
+      this.fineDecimals.format(shown) +
+      NO_BREAK_SPACE +
+      this.unitFor(shown, unit)
+    );
   }
 
   /** A surface that is empty or 0 is not known, and is not shown. */
@@ -95,6 +119,11 @@ export class Formatter {
   /** €80.00, for one of the unit that the user sees. */
   unitPrice(stored: number, unit: Unit): string {
     return this.rates.format(this.convert.shownPrice(stored, unit));
+  }
+
+  /** €1.2774, for a price that stands between its quantity and its total. */
+  fineUnitPrice(stored: number, unit: Unit): string {
+    return this.fineEuros.format(this.convert.shownPrice(stored, unit));
   }
 
   /** €80.00 / m² */
@@ -117,6 +146,11 @@ export class Formatter {
     return formatWithPattern(parseISO(isoDate), DATE_PATTERNS[style], {
       locale: DATE_LOCALES[this.language],
     });
+  }
+
+  private unitFor(count: number, unit: Unit): string {
+    const plural = count > 1 ? UNIT_PLURALS[unit]?.[this.language] : undefined;
+    return plural ?? this.unit(unit);
   }
 
   /** Metric figures show as they were typed. Converted ones never end, so they are cut short. */

@@ -31,11 +31,11 @@ const TERM_NAMES: Record<TermName, Translated> = {
   waterPoints: { en: 'water point count', fr: 'nombre de points d’eau' },
   ratio: { en: 'ratio', fr: 'ratio' },
   relatedWork: {
-    en: 'from the work it goes with',
-    fr: 'd’après l’ouvrage associé',
+    en: 'size of the related work',
+    fr: 'métré de l’ouvrage associé',
   },
   typical: { en: 'typical quantity', fr: 'quantité courante' },
-  once: { en: 'counted once', fr: 'compté une fois' },
+  once: { en: 'fixed quantity', fr: 'quantité fixe' },
 };
 
 /** "9 m × 2.5 m" needs no names to be understood. */
@@ -45,6 +45,7 @@ const SELF_EVIDENT: TermName[] = [
   'height',
   'perimeter',
   'ratio',
+  'relatedWork',
 ];
 
 const BASIS_NAMES: Record<Working['basis'], Translated> = {
@@ -110,15 +111,10 @@ function describeTerm(
   { value, unit, perUnit, name }: Term,
   format: Formatter,
 ): string {
-  const figure = unit ? format.quantity(value, unit) : format.number(value);
-  if (perUnit) {
-    // A rate for one square foot would round to nothing.
-    const base =
-      format.unitSystem === 'metric'
-        ? format.unit(perUnit)
-        : format.quantity(1, perUnit);
-    return `${figure} ${WORDS.per[format.language]} ${base}`;
+  if (unit && perUnit) {
+    return `${format.quantityPer(value, unit, perUnit)} ${WORDS.per[format.language]} ${format.unit(perUnit)}`;
   }
+  const figure = unit ? format.quantity(value, unit) : format.number(value);
   return name && !SELF_EVIDENT.includes(name)
     ? `${figure} ${TERM_NAMES[name][format.language]}`
     : figure;

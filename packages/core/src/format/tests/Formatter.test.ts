@@ -53,6 +53,10 @@ describe('imperial units', () => {
     expect(imperial.pricePerUnit(100, 'm2')).toBe('€9.29 / ft²');
   });
 
+  it('gives a line’s price the decimals that it needs to multiply out', () => {
+    expect(imperial.fineUnitPrice(13.75, 'm2')).toBe('€1.2774');
+  });
+
   it('leaves counts alone', () => {
     expect(imperial.quantity(3, 'unit')).toBe('3\u00a0units');
   });

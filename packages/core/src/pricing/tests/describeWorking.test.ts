@@ -67,6 +67,17 @@ it('shows a rate, and that its result was rounded up', () => {
   ).toContain('2.5 m × 2 m × 0.5 unit per m², rounded up');
 });
 
+it('shows a rate for one square foot', () => {
+  const waste = {
+    unit: 'm3',
+    quantityRule: { measure: 'floor', factor: 0.05 },
+  } as const;
+
+  expect(shown(waste, BATHROOM, new Formatter('en', 'imperial'))).toContain(
+    '× 0.164 ft³ per ft²',
+  );
+});
+
 it('says that a quantity was stated', () => {
   expect(describeWorking({ basis: 'read', terms: [] }, ENGLISH)).toBe(
     'stated quantity',
