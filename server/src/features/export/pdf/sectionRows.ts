@@ -62,7 +62,10 @@ function priceCells({ price, unit }: ReportLine, report: Report): TableCell[] {
   }
   const total = { ...FIGURE, text: amountText(price?.total, report) };
   return price
-    ? [{ ...FIGURE, text: report.format.unitPrice(price.perUnit, unit) }, total]
+    ? [
+        { ...FIGURE, text: report.format.fineUnitPrice(price.perUnit, unit) },
+        total,
+      ]
     : ['', { ...total, color: COLOURS.warning }];
 }
 

@@ -53,7 +53,7 @@ describe('what an estimate’s PDF says', () => {
       request: { unitSystem: 'imperial' },
     });
 
-    expect(text).toContain('26.91 ft² €1.86 €49.98');
+    expect(text).toContain('26.91 ft² €1.8571 €49.98');
     expect(text).toContain('Total excl. VAT €93.52');
   });
 
