@@ -182,3 +182,10 @@ describe('with stored lines', () => {
     ).toEqual([]);
   });
 });
+
+it('does not suggest for a room what it suggests for the whole home', () => {
+  const home: Room = { name: 'Home', roomType: 'home', areaM2: 50 };
+  const drafts = [aDraft('vinyl-floor', home), aDraft('vinyl-floor', BEDROOM)];
+
+  expect(suggested('floor-levelling', drafts)).toMatchObject([{ room: home }]);
+});

@@ -35,8 +35,18 @@ export function findForgottenWork(
   );
   const home = rooms.find(work => work.room?.roomType === 'home')?.room;
   const surfaceM2 = home?.areaM2 ?? context.surfaceM2;
+  const forHome = rooms
+    .filter(isWholeHome)
+    .flatMap(work => applyRules(ROOM_RULES, work, homeWide, context));
+  // Suggested for a room as well, work for the whole home could be added twice.
+  const suggestedCodes = forHome.flatMap(({ line }) => line.serviceCode ?? []);
+  const takenCareOf = new Set([...homeWide, ...suggestedCodes]);
+  const forRooms = rooms
+    .filter(work => !isWholeHome(work))
+    .flatMap(work => applyRules(ROOM_RULES, work, takenCareOf, context));
   return [
-    ...rooms.flatMap(work => applyRules(ROOM_RULES, work, homeWide, context)),
+    ...forHome,
+    ...forRooms,
     ...applyRules(PROJECT_RULES, project, homeWide, { ...context, surfaceM2 }),
   ];
 }
