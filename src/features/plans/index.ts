@@ -1,6 +1,5 @@
 export { AddPlanFilesUseCase } from './application/AddPlanFilesUseCase';
 export { ApprovePackagesUseCase } from './application/ApprovePackagesUseCase';
-export { DeleteNodeUseCase } from './application/DeleteNodeUseCase';
 export { EditDescriptionUseCase } from './application/EditDescriptionUseCase';
 export { MoveNodeUseCase } from './application/MoveNodeUseCase';
 export { PriceItemsUseCase } from './application/PriceItemsUseCase';

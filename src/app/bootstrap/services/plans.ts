@@ -1,7 +1,6 @@
 import {
   AddPlanFilesUseCase,
   ApprovePackagesUseCase,
-  DeleteNodeUseCase,
   EditDescriptionUseCase,
   MoveNodeUseCase,
   PlansApi,
@@ -44,7 +43,6 @@ export function providePlans(provide: Provide): void {
   provide(SaveZoneUseCase, get => new SaveZoneUseCase(get(RECORDS)));
   provide(SavePackageUseCase, get => new SavePackageUseCase(get(RECORDS)));
   provide(MoveNodeUseCase, get => new MoveNodeUseCase(get(RECORDS)));
-  provide(DeleteNodeUseCase, get => new DeleteNodeUseCase(get(RECORDS)));
   provide(
     ApprovePackagesUseCase,
     get => new ApprovePackagesUseCase(get(RECORDS)),

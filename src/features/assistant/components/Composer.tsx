@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, InputBox, LeaveGuard, Text } from '../../../shared/ui';
+import { IconButton, InputBox, LeaveGuard, LiveText } from '../../../shared/ui';
 import type { Conversation } from '../hooks/useConversation';
 
 interface Props {
@@ -20,9 +20,9 @@ export function Composer({ isDisabled, onSend }: Props): ReactElement {
   return (
     <>
       {isTooLong && (
-        <Text role="alert" size="sm" tone="destructive">
+        <LiveText role="alert" size="sm" tone="destructive">
           {t('validation.tooLong', { limit: LIMITS.chatMessageCharacters })}
-        </Text>
+        </LiveText>
       )}
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1">

@@ -2,7 +2,6 @@ import {
   givenArea,
   groupBy,
   inOrder,
-  type EstimateParts,
   type Project,
   type WorkPackage,
   type Zone,
@@ -43,17 +42,6 @@ export function packagesOf(rows: TreeRow[]): WorkPackage[] {
 /** The whole home is measured by the project's surface. */
 export function isUnmeasured(zone: Zone, { surfaceM2 }: Project): boolean {
   return !givenArea(zone) && !(zone.roomType === 'home' && surfaceM2);
-}
-
-type Contents = Omit<EstimateParts, 'zones'>;
-
-/** The packages and lines that are under a node. */
-export function contentsOf(node: TreeNode, all: Contents): Contents {
-  const packages = all.packages.filter(({ zoneId }) => zoneId === node.id);
-  const lines = all.lines.filter(line =>
-    [node, ...packages].some(({ id }) => id === line.packageId),
-  );
-  return { packages, lines };
 }
 
 /** The positions one step up and down, where the node is not at that end already. */

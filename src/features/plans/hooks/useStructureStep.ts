@@ -2,15 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEstimateParts, useService } from '../../../shared/ui';
-import { useUndoToast } from '../../estimate';
-import { DeleteNodeUseCase } from '../application/DeleteNodeUseCase';
+import { contentsOf, DeleteGroupUseCase, useUndoToast } from '../../estimate';
 import { MoveNodeUseCase } from '../application/MoveNodeUseCase';
-import {
-  contentsOf,
-  type Position,
-  type TreeNode,
-  type TreeRow,
-} from '../domain/tree';
+import { type Position, type TreeNode, type TreeRow } from '../domain/tree';
 import { useTree } from './useTree';
 
 export type TreeSheet =
@@ -31,7 +25,7 @@ export function useStructureStep(): StructureViewModel {
   const offerUndo = useUndoToast();
   const parts = useEstimateParts();
   const moveNode = useService(MoveNodeUseCase);
-  const deleteNode = useService(DeleteNodeUseCase);
+  const deleteGroup = useService(DeleteGroupUseCase);
   const [sheet, openSheet] = useState<TreeSheet>();
   const closeSheet = (): void => openSheet(undefined);
   const editing = useMutation({
@@ -43,9 +37,11 @@ export function useStructureStep(): StructureViewModel {
     node: TreeNode,
     shouldKeepLines: boolean,
   ): Promise<void> {
-    const ids = await deleteNode.execute(node, shouldKeepLines);
+    const ids = await deleteGroup.execute(node.projectId, node.id, {
+      shouldKeepLines,
+    });
     offerUndo(t('plans.tree.deleted', { name: node.name }), () =>
-      deleteNode.undo(node.projectId, ids),
+      deleteGroup.undo(node.projectId, ids),
     );
   }
 
@@ -54,7 +50,7 @@ export function useStructureStep(): StructureViewModel {
     sheet,
     openSheet,
     closeSheet,
-    lineCountOf: node => contentsOf(node, parts).lines.length,
+    lineCountOf: node => contentsOf(node.id, parts).lines.length,
     move: (node, position) =>
       editing.mutate(() => moveNode.execute(node, position)),
     remove: (node, lines) =>

@@ -55,7 +55,7 @@ export const fr: typeof en = {
     name: 'Nom',
     area: 'Surface',
     roomType: 'Type',
-    trades: 'Ou choisissez un corps d’état',
+    trades: 'Ou choisissez un métier',
     addArea: 'Indiquer sa surface',
     rename: 'Renommer',
     moveUp: 'Monter',

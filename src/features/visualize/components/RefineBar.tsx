@@ -8,7 +8,7 @@ import {
   IconButton,
   InputBox,
   LeaveGuard,
-  Text,
+  LiveText,
 } from '../../../shared/ui';
 import type { VisualizeViewModel } from '../hooks/useVisualizeScreen';
 import { LookChoiceSheet } from './LookChoiceSheet';
@@ -53,9 +53,9 @@ export function RefineBar({
         ))}
       </ScrollView>
       {isTooLong && (
-        <Text role="alert" size="sm" tone="destructive">
+        <LiveText role="alert" size="sm" tone="destructive">
           {t('validation.tooLong', { limit: promptRule.maxLength })}
-        </Text>
+        </LiveText>
       )}
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1">

@@ -67,7 +67,7 @@ export function VersionToolbar({
             isDisabled={actions.isCover}
             onPress={actions.makeCover}
           />
-          <DeleteVersionButton version={version} />
+          <DeleteVersionButton isInMenu version={version} />
         </Sheet>
       )}
     </View>

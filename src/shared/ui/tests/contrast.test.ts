@@ -36,6 +36,7 @@ describe.each(Object.entries(palettes))('in %s', (_scheme, palette) => {
     ['muted-foreground', 'muted'],
     ['muted-foreground', 'background'],
     ['warning', 'muted'],
+    ['background', 'foreground'],
     ['primary-foreground', 'primary'],
   ])('%s is readable on %s', (text, ground) => {
     expect(

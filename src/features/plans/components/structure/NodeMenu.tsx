@@ -7,8 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
   ChoiceSheet,
+  IconRow,
   Sheet,
   Text,
 } from '../../../../shared/ui';
@@ -53,45 +53,38 @@ export function NodeMenu({ row, structure }: Props): ReactElement {
   }
   return (
     <Sheet title={node.name} onClose={closeSheet}>
-      <Button
-        variant="secondary"
+      <IconRow
         icon={Pencil}
-        label={t(
+        title={t(
           node.type === 'zone' ? 'plans.tree.editZone' : 'plans.tree.rename',
         )}
         onPress={() => structure.openSheet({ kind: 'edit', row })}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon={ArrowUp}
-          label={t('plans.tree.moveUp')}
-          isDisabled={!up}
-          onPress={() => up && move(node, up)}
-        />
-        <Button
-          variant="secondary"
-          icon={ArrowDown}
-          label={t('plans.tree.moveDown')}
-          isDisabled={!down}
-          onPress={() => down && move(node, down)}
-        />
-      </ButtonRow>
+      <IconRow
+        icon={ArrowUp}
+        title={t('plans.tree.moveUp')}
+        isDisabled={!up}
+        onPress={() => up && move(node, up)}
+      />
+      <IconRow
+        icon={ArrowDown}
+        title={t('plans.tree.moveDown')}
+        isDisabled={!down}
+        onPress={() => down && move(node, down)}
+      />
       {node.type === 'workPackage' && otherZones.length > 0 && (
-        <Button
-          variant="secondary"
+        <IconRow
           icon={FolderInput}
-          label={t('plans.tree.changeZone')}
+          title={t('plans.tree.changeZone')}
           onPress={() => setAction('changeZone')}
         />
       )}
-      <Button
-        variant="destructive"
+      <IconRow
+        tone="destructive"
         icon={Trash}
-        label={t('common.delete')}
+        title={t('common.delete')}
         onPress={() => (count > 0 ? setAction('delete') : remove(node, 'keep'))}
       />
-
       {action === 'changeZone' && (
         <ChoiceSheet
           title={t('plans.tree.changeZone')}
