@@ -24,7 +24,7 @@ export function LineFigures({
   return (
     <Amount size="sm" weight="regular" tone="muted" className="grow">
       {format.quantity(line.quantity, line.unit)} ×{' '}
-      {format.unitPrice(unitPrice(line), line.unit)}
+      {format.fineUnitPrice(unitPrice(line), line.unit)}
     </Amount>
   );
 }

@@ -179,7 +179,7 @@ describe('in imperial units', () => {
   it('shows quantity and price converted, with the same total', async () => {
     await openEstimateWith([tiles], { unitSystem: 'imperial' });
 
-    expect(await rowOf('21.53 ft² × €9.29')).toHaveTextContent(/€200\.00/);
+    expect(await rowOf('21.53 ft² × €9.2903')).toHaveTextContent(/€200\.00/);
   });
 
   it('moves no total when only the label is changed', async () => {

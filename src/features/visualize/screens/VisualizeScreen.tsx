@@ -2,6 +2,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../shared/application/AppError';
 import {
   BackHeader,
   Button,
@@ -56,7 +57,10 @@ export function VisualizeScreen({
     <Screen
       header={header}
       footer={footer}
-      isAiUnavailable={shown?.version.failure === 'ai_unavailable'}
+      isAiUnavailable={
+        shown?.version.failure === 'ai_unavailable' ||
+        hasErrorCode(view.requests.error, 'ai_unavailable')
+      }
     >
       <ScreenScroll>
         {newRoom && <NewRoomSetup room={newRoom} onChange={setNewRoom} />}
