@@ -92,11 +92,11 @@ it('rewrites the summary with a corrected figure', async () => {
 it('seeds the chat once, however often improvements are asked for', async () => {
   await pick(CERTIFICATE);
   await tap('Estimate improvements');
-  await screen.findByText(/\?$/);
+  await screen.findByRole('button', { name: 'Reject' });
   await tap('Back');
 
   await tap('Estimate improvements');
 
-  await screen.findByText(/\?$/);
+  await screen.findByRole('button', { name: 'Reject' });
   expect(screen.getAllByText(/its certificate recommends/)).toHaveLength(1);
 });

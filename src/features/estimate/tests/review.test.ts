@@ -43,7 +43,9 @@ describe('forgotten work', () => {
     await waitFor(async () =>
       expect(await onServer('lineItem')).toHaveLength(2),
     );
-    expect(screen.getAllByText(PREPARATION)).toHaveLength(1);
+    await waitFor(() =>
+      expect(screen.getAllByText(PREPARATION)).toHaveLength(1),
+    );
   });
 
   it('goes to its own zone when two share a name', async () => {
