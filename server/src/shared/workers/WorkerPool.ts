@@ -5,6 +5,8 @@ import { ApiError } from '../http/ApiError';
 import type { TaskOutcome, TaskRequest } from './runTask';
 
 const HEAP_LIMIT_MB = 768;
+/** Above the default, since laying out a PDF makes many short-lived objects. */
+const YOUNG_HEAP_MB = 192;
 /** The heap limit leaves out buffers, which a small PDF can fill by the gigabyte. Only the process's size shows them. */
 const GROWTH_LIMIT_BYTES = 2_048 * BYTES_PER_MB;
 const MEMORY_CHECK_MS = 100;
@@ -14,10 +16,15 @@ const IDLE_TIMEOUT_MS = 10 * 60_000;
 export class WorkerPool {
   private readonly threads = new Piscina({
     filename: new URL('./workerEntry.mjs', import.meta.url).href,
+    // An inherited `--import tsx` would also rewrite the libraries, into slower code.
+    execArgv: [],
     minThreads: 0,
     maxThreads: Math.max(2, availableParallelism() - 1),
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
+    resourceLimits: {
+      maxOldGenerationSizeMb: HEAP_LIMIT_MB,
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MB,
+    },
   });
 
   /** Calls the default export of `module`. Its thread is stopped when the signal fires. */
