@@ -30,8 +30,10 @@ it('leads from two questions to a whole bathroom', async () => {
 
 it.each([
   ['Repaint the living room, 20 m²', 'paint-walls'],
-  ['New floor in the bedroom, 12 m²', 'engineered-wood-floor'],
-  ['Changer le sol de la chambre de 12 m²', 'engineered-wood-floor'],
+  ['New floor in the bedroom, 12 m²', 'laminate-floor'],
+['new roof on my 90 m² bungalow', 'reroof'],
+['Bedroom, 12 m²\n- Sage green wall paint', 'paint-walls'],
+  ['Changer le sol de la chambre de 12 m²', 'laminate-floor'],
   ['Isolation des combles, maison de 90 m²', 'loft-insulation'],
 ])('answers "%s" with %s', async (message, code) => {
   const chat = await aChat();
@@ -56,4 +58,12 @@ it('waits until the caller gives up for "test timeout"', async () => {
   const chat = await aChat();
 
   await expect(chat.say('test timeout')).rejects.toThrow('ai_timeout');
+});
+
+it('keeps a stated count', async () => {
+  const chat = await aChat();
+
+  const { proposedItems } = await chat.say('I want to replace 6 windows and insulate the loft, house is 120 m2');
+
+  expect(proposedItems).toContainEqual(expect.objectContaining({ serviceCode: 'pvc-window', quantity: 6 }));
 });

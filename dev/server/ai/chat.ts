@@ -1,38 +1,33 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { AI_TIMEOUT_MS, foldText } from '@aplomb/core';
+import { AI_TIMEOUT_MS, BookSearch, foldText } from '@aplomb/core';
+import { shortlistServices } from '../../../server/src/features/assistant/model/shortlistServices';
 import { readFigures } from '../../../server/src/features/assistant/text/readFigures';
 import { findRoomKinds } from '../../../server/src/features/assistant/text/roomKinds';
+import { splitClauses } from '../../../server/src/features/assistant/text/splitClauses';
+import { loadPriceBook } from '../../../server/src/features/prices';
 import type { AiTask } from '../../../server/src/shared/ai/AiClient';
 import { ApiError } from '../../../server/src/shared/http/ApiError';
 
 const SLOW_MS = 5_000;
 
-/** Each wish is a name in the price book, so the server has nothing more to ask about it. */
-const WISHES_BY_WORDS: [RegExp, ...unknown[]][] = [
-  [
-    /(redo|renovate|new|refaire|renover) ((an?|my|our|the|la|ma|\d\S*|m2) ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/,
-    'renovate',
-  ],
-  [/walk.in|italienne/, 'walk-in shower'],
-  [/paint|peinture|peindre/, 'paint'],
-  [/^(?!.*(insulat|isol|til|carrel)).*\b(walls|murs)\b/, 'paint walls'],
-  [/flooring|new floor|\bsol\b|parquet|\boak|chene/, 'oak flooring'],
-  [/laminate|stratifie/, 'laminate'],
-  [/\btiles?\b|carrelage/, 'floor tiles'],
-  [/carpet|moquette/, 'carpet'],
-  [/concrete|beton cire/, 'polished concrete'],
-  [/\bloft|attic|combles/, 'loft insulation'],
-  [
-    /(insulat|isol)\w* (\S+ ){0,2}(walls|murs)|wall insulation/,
-    'wall insulation',
-  ],
-  [/(insulat|isol)\w* (\S+ ){0,2}(floor|planchers? bas)/, 'floor insulation'],
-  [/windows|glazing|fenetres|vitrage/, 'double glazing'],
-  [/heat pump(?! water)|pompe a chaleur/, 'heat pump'],
-  [/heat.pump water|thermodynamique/, 'heat pump water heater'],
-  [/ventilation|vmc/, 'ventilation'],
+const CANNED_WISHES: [RegExp, ...unknown[]][] = [
+  [/(redo|renovate|new|refaire|renover) ((an?|my|our|the|la|ma|\d\S*|m2) ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/, 'renovate'],
+  [/^(re)?(paint|peindre) (?!.*(wall|ceiling|door|mur|plafond|porte))/, 'paint'],
   [/test invalid/, 'smoke alarm', { quantity: -1 }],
 ];
+
+const search = new BookSearch(loadPriceBook());
+
+function namesAService(clause: string): boolean {
+  const words = clause.split(' ');
+  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  return [clause, ...words, ...pairs].some(name => shortlistServices(name, search)[0]?.isExact);
+}
+
+function wishesIn(clause: string): unknown[] {
+  const canned = CANNED_WISHES.find(([words]) => words.test(foldText(clause)));
+  return canned?.slice(1) ?? (namesAService(clause) ? [clause] : []);
+}
 
 async function wait(milliseconds: number, signal: AbortSignal): Promise<void> {
   try {
@@ -54,7 +49,7 @@ export async function answerChat(task: AiTask): Promise<unknown> {
     };
   }
   const request: string = JSON.parse(quoted);
-  const text = foldText(request);
+  
   const lastMessage = foldText(request.split('\n').at(-1) ?? '');
   if (lastMessage.includes('test timeout')) {
     await wait(2 * AI_TIMEOUT_MS, task.signal);
@@ -63,13 +58,13 @@ export async function answerChat(task: AiTask): Promise<unknown> {
     await wait(SLOW_MS, task.signal);
   }
 
-  const work = WISHES_BY_WORDS.filter(([words]) => words.test(text)).flatMap(
-    ([, ...wishes]) => wishes,
-  );
-  const [kind] = findRoomKinds(text);
-  if (!kind && work.length === 0) {
-    return { rooms: [] };
+  const kinds = findRoomKinds(request);
+  const m2 = readFigures(request).find(({ unit }) => unit === 'm2')?.value ?? null;
+  const notes = new Map<string, unknown[]>();
+  let room = kinds[0]?.id ?? 'whole home';
+  for (const clause of splitClauses(request)) {
+    room = findRoomKinds(clause)[0]?.id ?? room;
+    notes.set(room, [...(notes.get(room) ?? []), ...wishesIn(clause)]);
   }
-  const m2 = readFigures(text).find(({ unit }) => unit === 'm2')?.value ?? null;
-  return { rooms: [{ room: kind?.id ?? 'whole home', m2, work }] };
+  return { rooms: [...notes].map(([id, work]) => ({ room: id, m2, work })) };
 }
