@@ -5,6 +5,7 @@ import { LANGUAGE_NAMES } from '../../../shared/ai/OptionalModel';
 import { quoteForPrompt } from '../../../shared/ai/quoteForPrompt';
 import { readAnswer, readItems } from '../../../shared/ai/readAnswer';
 import { toWireSchema } from '../../../shared/ai/toWireSchema';
+import { displacedCodes } from '../../assistant';
 import type { Brief } from './loadBrief';
 import type { Shortlist } from './shortlist';
 
@@ -101,7 +102,13 @@ export async function askForItems(
     }),
   );
   const added = readItems(z.enum(codesOf(addable)), answer.add);
-  const removed = removable.filter(({ code }) => answer.remove.includes(code));
+  const displaced = displacedCodes(added.items, []);
+  // The model rules on what the note mentions. A floor that it does not mention still gives way to a new one.
+  const removed = usual.filter(service =>
+    (removable.includes(service) ? answer.remove : displaced).includes(
+      service.code,
+    ),
+  );
   const otherItems = readItems(otherItemSchema, answer.otherItems);
   return {
     services: [

@@ -24,6 +24,7 @@ export interface Shortlist {
 
 /** It only says where, and would be found as a bath. */
 const BATHROOM = /bathrooms?|salles? de bains?/gi;
+const TURNED_DOWN = /(instead of|au lieu d).*?(?=[.,;\n]| and | et |$)/gi;
 const FEWEST_PARTS_OF_BUNDLE = 4;
 
 /** What a trade most often comes for, in a room whose templates do not call on it. */
@@ -60,11 +61,12 @@ function isPlainItem({ code, unit }: Service): boolean {
 
 /** For each clause of the note that is not about another room, the trade's services that it names. */
 function mentionsOf(
+  note: string,
   trade: Trade,
   { zone }: Brief,
   search: BookSearch,
 ): Service[][] {
-  return noteClauses(zone?.note)
+  return noteClauses(note)
     .filter(clause => [undefined, zone?.roomType].includes(roomTypeOf(clause)))
     .map(clause =>
       search
@@ -121,10 +123,17 @@ export function shortlistFor(brief: Brief, search: BookSearch): Shortlist {
   const [likeliest = []] = servicesOfTrade(trade, brief);
   const isOneJob = match && !likeliest.some(({ code }) => code === match.code);
   const usual = isOneJob ? [match] : likeliest;
-  const mentions = mentionsOf(trade, brief, search);
+  const note = brief.zone?.note ?? '';
+  const mentions = mentionsOf(note, trade, brief, search);
+  const wishes = mentionsOf(
+    note.replace(TURNED_DOWN, ''),
+    trade,
+    brief,
+    search,
+  );
   const isAmong = (services: Service[], { code }: Service): boolean =>
     services.some(service => service.code === code);
-  const nearest = new Set(mentions.flatMap(services => services.slice(0, 1)));
+  const nearest = new Set(wishes.flatMap(services => services.slice(0, 1)));
   return {
     trade,
     usual,

@@ -59,6 +59,14 @@ const LESSON: AiMessage[] = [
     role: 'assistant',
     text: '{"zones":[{"name":"Grenier","work":"renovate","trades":["windows"]}],"otherRooms":"renovate"}',
   },
+  {
+    role: 'user',
+    text: 'Rooms: "Grenier", "Atelier", "Sauna"\nNote: "refaire l’atelier, isoler le grenier, rien ailleurs"',
+  },
+  {
+    role: 'assistant',
+    text: '{"zones":[{"name":"Atelier","work":"renovate","trades":[]},{"name":"Grenier","work":"none","trades":["insulation"]}],"otherRooms":"none"}',
+  },
 ];
 
 /** The model names only the exceptions, so its answer stays short however many rooms there are. */

@@ -213,3 +213,24 @@ describe('a model', () => {
     expect(await describeSanitary()).toMatchObject({ code: 'ai_timeout' });
   });
 });
+
+it('takes out the usual floor when the note brings another', async () => {
+  modelAnswers({ add: ['marble-floor'] });
+
+  const reply = await describeInBathroom({}, { note: 'Marble' });
+
+  expect(codesOf(reply)).not.toContain('floor-tiling');
+});
+
+it('does not offer the model what the note turns down', async () => {
+  modelAnswers({});
+
+  await describeInBathroom(
+    { name: 'Sanitary fittings' },
+    { note: 'A bath instead of a shower' },
+  );
+
+  expect(server.ai.tasks[0]?.messages.at(-1)?.text).toContain(
+    'Can add: bath\n',
+  );
+});
