@@ -31,8 +31,8 @@ it('leads from two questions to a whole bathroom', async () => {
 it.each([
   ['Repaint the living room, 20 m²', 'paint-walls'],
   ['New floor in the bedroom, 12 m²', 'laminate-floor'],
-['new roof on my 90 m² bungalow', 'reroof'],
-['Bedroom, 12 m²\n- Sage green wall paint', 'paint-walls'],
+  ['new roof on my 90 m² bungalow', 'reroof'],
+  ['Bedroom, 12 m²\n- Sage green wall paint', 'paint-walls'],
   ['Changer le sol de la chambre de 12 m²', 'laminate-floor'],
   ['Isolation des combles, maison de 90 m²', 'loft-insulation'],
 ])('answers "%s" with %s', async (message, code) => {
@@ -63,7 +63,11 @@ it('waits until the caller gives up for "test timeout"', async () => {
 it('keeps a stated count', async () => {
   const chat = await aChat();
 
-  const { proposedItems } = await chat.say('I want to replace 6 windows and insulate the loft, house is 120 m2');
+  const { proposedItems } = await chat.say(
+    'I want to replace 6 windows and insulate the loft, house is 120 m2',
+  );
 
-  expect(proposedItems).toContainEqual(expect.objectContaining({ serviceCode: 'pvc-window', quantity: 6 }));
+  expect(proposedItems).toContainEqual(
+    expect.objectContaining({ serviceCode: 'pvc-window', quantity: 6 }),
+  );
 });

@@ -11,8 +11,14 @@ import { ApiError } from '../../../server/src/shared/http/ApiError';
 const SLOW_MS = 5_000;
 
 const CANNED_WISHES: [RegExp, ...unknown[]][] = [
-  [/(redo|renovate|new|refaire|renover) ((an?|my|our|the|la|ma|\d\S*|m2) ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/, 'renovate'],
-  [/^(re)?(paint|peindre) (?!.*(wall|ceiling|door|mur|plafond|porte))/, 'paint'],
+  [
+    /(redo|renovate|new|refaire|renover) ((an?|my|our|the|la|ma|\d\S*|m2) ){0,3}(bathroom|kitchen|salle d|sdb|cuisine)|cuisine neuve/,
+    'renovate',
+  ],
+  [
+    /^(re)?(paint|peindre) (?!.*(wall|ceiling|door|mur|plafond|porte))/,
+    'paint',
+  ],
   [/test invalid/, 'smoke alarm', { quantity: -1 }],
 ];
 
@@ -21,7 +27,9 @@ const search = new BookSearch(loadPriceBook());
 function namesAService(clause: string): boolean {
   const words = clause.split(' ');
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
-  return [clause, ...words, ...pairs].some(name => shortlistServices(name, search)[0]?.isExact);
+  return [clause, ...words, ...pairs].some(
+    name => shortlistServices(name, search)[0]?.isExact,
+  );
 }
 
 function wishesIn(clause: string): unknown[] {
@@ -49,7 +57,7 @@ export async function answerChat(task: AiTask): Promise<unknown> {
     };
   }
   const request: string = JSON.parse(quoted);
-  
+
   const lastMessage = foldText(request.split('\n').at(-1) ?? '');
   if (lastMessage.includes('test timeout')) {
     await wait(2 * AI_TIMEOUT_MS, task.signal);
@@ -59,7 +67,8 @@ export async function answerChat(task: AiTask): Promise<unknown> {
   }
 
   const kinds = findRoomKinds(request);
-  const m2 = readFigures(request).find(({ unit }) => unit === 'm2')?.value ?? null;
+  const m2 =
+    readFigures(request).find(({ unit }) => unit === 'm2')?.value ?? null;
   const notes = new Map<string, unknown[]>();
   let room = kinds[0]?.id ?? 'whole home';
   for (const clause of splitClauses(request)) {

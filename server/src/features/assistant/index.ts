@@ -1,1 +1,2 @@
 export { addAssistantRoutes } from './routes';
+export { displacedCodes } from './work/roomParts';

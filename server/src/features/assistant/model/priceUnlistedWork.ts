@@ -26,5 +26,8 @@ export async function priceUnlistedWork(
     schema: toWireSchema(unlistedWorkSchema),
     maxTokens: ANSWER_TOKENS,
   });
-  return unlistedWorkSchema.safeParse(answer).data;
+  const work = unlistedWorkSchema.safeParse(answer).data;
+  // A small model takes the first unit on offer, and prices a whole sauna as 1 m².
+  const isWholeJob = work?.quantity === 1 && work.unit === 'm2';
+  return isWholeJob ? { ...work, unit: 'lump' } : work;
 }

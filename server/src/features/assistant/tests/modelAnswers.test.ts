@@ -191,3 +191,9 @@ it('asks nothing about a room that the user never named', async () => {
 
   expect((await chat.say('Thanks!')).text).not.toContain('?');
 });
+
+it('takes 1 m² of unlisted work for a lump sum', async () => {
+  const reply = await askForSauna({ ...SAUNA, unit: 'm2' });
+
+  expect(reply.proposedItems).toMatchObject([{ unit: 'lump' }]);
+});
