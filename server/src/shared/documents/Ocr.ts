@@ -13,6 +13,8 @@ export interface OcrRequest extends Retouching {
   sidePixels: number;
   /** Text `scattered` over a diagram or a plan, `rows` of prose or of a table, or one `line`. */
   layout: keyof typeof SEGMENTATIONS;
+  /** Spares the second reading, in negative, that each doubtful word otherwise gets. */
+  isDarkOnLight?: boolean;
 }
 
 const SEGMENTATIONS = {
@@ -93,6 +95,7 @@ export class Ocr {
     ]);
     await engine.setParameters({
       tessedit_pageseg_mode: SEGMENTATIONS[request.layout],
+      tessedit_do_invert: request.isDarkOnLight ? '0' : '1',
       user_defined_dpi: '300',
       debug_file: '/dev/null',
     });

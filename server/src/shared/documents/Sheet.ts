@@ -1,5 +1,5 @@
 import { LIMITS } from '@aplomb/core';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Raw, type Sharp } from 'sharp';
 import { heightOf, widthOf, type Box } from './Box';
 
 /** Opaque RGBA, row after row. */
@@ -53,21 +53,23 @@ export async function drawAsJpeg(
   return toSharp(pixels).jpeg().toBuffer();
 }
 
-class Picture implements Sheet {
+/** Opaque pixels, in colour or in grey. */
+export class Picture implements Sheet {
   readonly box: Box;
 
   constructor(
-    private readonly pixels: Pixels,
+    private readonly data: Pixels['data'],
+    private readonly raw: Raw,
     private readonly rotation = 0,
   ) {
-    const { width, height } = pixels;
+    const { width, height } = raw;
     const [right, bottom] = rotation % 180 ? [height, width] : [width, height];
     this.box = { left: 0, top: 0, right, bottom };
   }
 
   async draw(region: Box, sidePixels: number): Promise<Pixels> {
     const { width, height } = drawingSize(region, sidePixels);
-    const data = await toSharp(this.pixels)
+    const data = await sharp(this.data, { raw: this.raw })
       .rotate(this.rotation)
       .extract({
         left: Math.floor(region.left),
@@ -76,12 +78,13 @@ class Picture implements Sheet {
         height: Math.ceil(heightOf(region)),
       })
       .resize(width, height, { fit: 'fill' })
+      .ensureAlpha()
       .toBuffer();
     return { data, width, height };
   }
 
   turned(degrees: QuarterTurn): Sheet {
-    return new Picture(this.pixels, this.rotation + degrees);
+    return new Picture(this.data, this.raw, this.rotation + degrees);
   }
 }
 
@@ -92,8 +95,8 @@ export async function openPicture(bytes: Uint8Array): Promise<Sheet> {
     .autoOrient()
     .flatten({ background: 'white' })
     .toColourspace('srgb')
-    .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return new Picture({ data, width: info.width, height: info.height });
+  const { width, height, channels } = info;
+  return new Picture(data, { width, height, channels });
 }

@@ -2,7 +2,9 @@ import { LIMITS, roundHalfUp, UnitConverter } from '@aplomb/core';
 
 export interface PrintedArea {
   areaM2: number;
-  hasDecimals: boolean;
+  /** As printed, without the decimal mark. */
+  digits: string;
+  decimalPlaces: number;
   /** OCR often loses the ², and `3.5 m` may then be a length. */
   isSurelyArea: boolean;
   /** The text on either side of it. */
@@ -33,7 +35,20 @@ const SPELLINGS = [
     source: String.raw`\b(?:s|sh|su|surf|surface)\.? ?[=:] ?${METRIC}(?: ?m\b)?(?![\d.,]| ?[\p{L}'])`,
   },
   { source: String.raw`${METRIC} ?m(?![\p{L}\d]| ?[x×])`, isDoubtful: true },
-  { source: String.raw`${IMPERIAL} ?sq\b`, isInFeet: true, isDoubtful: true },
+  {
+    source: String.raw`${START}(?<whole>\d{1,3})m7?(?<decimals>\d{2})(?![\d.,]| ?[x×])`,
+    isDoubtful: true,
+  },
+  // A comma too faint to read leaves a gap.
+  {
+    source: String.raw`(?<=^|[=:] ?)(?<whole>\d{1,2}) (?<decimals>\d{1,2}) ?m(?![\p{L}]| ?[x×])`,
+    isDoubtful: true,
+  },
+  {
+    source: String.raw`${IMPERIAL} ?(?:sq|ft)\b(?! ?[x×\d])`,
+    isInFeet: true,
+    isDoubtful: true,
+  },
 ].map(({ source, ...traits }) => ({
   pattern: new RegExp(source, 'iu'),
   ...traits,
@@ -56,8 +71,9 @@ export function findArea(line: string): PrintedArea | undefined {
     if (!match) {
       continue;
     }
-    const { whole = '', decimals } = match.groups ?? {};
-    const figure = Number(`${whole.replace(',', '')}.${decimals ?? 0}`);
+    const { whole = '', decimals = '' } = match.groups ?? {};
+    const digits = whole.replace(',', '') + decimals;
+    const figure = Number(digits) / 10 ** decimals.length;
     const areaM2 = roundHalfUp(
       isInFeet ? FEET.storedQuantity(figure, 'm2') : figure,
       4,
@@ -67,11 +83,12 @@ export function findArea(line: string): PrintedArea | undefined {
       areaM2 > 0 &&
       areaM2 <= LIMITS.surfaceM2 &&
       !LEADS_TO_LENGTH.test(before) &&
-      (decimals !== undefined || !START_OF_FIGURE.test(before))
+      (decimals !== '' || !START_OF_FIGURE.test(before))
     ) {
       return {
         areaM2,
-        hasDecimals: decimals !== undefined,
+        digits,
+        decimalPlaces: decimals.length,
         isSurelyArea: !isDoubtful,
         before,
         after: text.slice(match.index + match[0].length),

@@ -17,6 +17,8 @@ export interface Label {
   area?: PrintedArea;
   /** The line that prints the area. */
   areaLine?: TextLine;
+  /** The unit, if a table prints it only at the head of the column. */
+  columnUnit?: string;
   box: Box;
   textHeight: number;
   /** A table lists again the rooms that the drawing shows. */
@@ -129,8 +131,13 @@ export function findLabels(lines: TextLine[]): Label[] {
   const cells = new Set(rows.flatMap(row => row.cells));
   return [
     ...stacksOf(lines.filter(line => !cells.has(line))).flatMap(labelsOf),
-    ...rows
-      .flatMap(row => labelsOf([row]))
-      .map(label => ({ ...label, isInTable: true })),
+    ...rows.flatMap(row =>
+      labelsOf([row]).map(label => ({
+        ...label,
+        areaLine: row.cells[1],
+        columnUnit: row.columnUnit,
+        isInTable: true,
+      })),
+    ),
   ];
 }

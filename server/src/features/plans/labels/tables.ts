@@ -10,7 +10,8 @@ import { findArea } from './areas';
 import { isFitting, isTotal, roomTypeOf } from './roomWords';
 
 export interface TableRow extends TextLine {
-  cells: TextLine[];
+  cells: [name: TextLine, area: TextLine];
+  columnUnit: string;
 }
 
 /** In heights of the text. */
@@ -24,21 +25,26 @@ function isInColumn(first: TextLine, second: TextLine): boolean {
   return widthOf(overlapOf(first, second)) > 0;
 }
 
-/** A cell as an area with its unit, which a table may print only at the head of the column. */
-function areaText(cell: TextLine, headings: TextLine[]): string | undefined {
+/** What a cell lacks to be an area: nothing, or the unit at the head of its column. Other cells give undefined. */
+function columnUnitOf(
+  cell: TextLine,
+  headings: TextLine[],
+): string | undefined {
   if (!BARE_FIGURE.test(cell.text)) {
     const area = findArea(cell.text);
-    return area && !WORD.test(area.before) ? cell.text : undefined;
+    return area && !WORD.test(area.before) ? '' : undefined;
   }
   const heading = headings.findLast(
     line => line.top < cell.top && isInColumn(line, cell),
   );
-  return (
-    heading && `${cell.text} ${UNIT_HEADING.exec(heading.text)?.[1] ?? 'm2'}`
-  );
+  return heading && (UNIT_HEADING.exec(heading.text)?.[1] ?? 'm2');
 }
 
-function toRow(cell: TextLine, area: string, lines: TextLine[]): TableRow[] {
+function toRow(
+  cell: TextLine,
+  columnUnit: string,
+  lines: TextLine[],
+): TableRow[] {
   const [nearest, second] = lines
     .filter(line => line.right <= cell.left && isOnSameRow(line, cell))
     .filter(line => WORD.test(line.text) && !findArea(line.text))
@@ -57,7 +63,8 @@ function toRow(cell: TextLine, area: string, lines: TextLine[]): TableRow[] {
         {
           ...cell,
           ...boxAround(name, cell),
-          text: `${name.text} : ${area}`,
+          text: `${name.text} : ${cell.text} ${columnUnit}`,
+          columnUnit,
           cells: [name, cell],
         },
       ]
@@ -81,8 +88,8 @@ export function findTableRows(lines: TextLine[]): TableRow[] {
     ({ text }) => UNIT_HEADING.test(text) || FRENCH_HEADING.test(text),
   );
   const rows = lines.flatMap(cell => {
-    const area = areaText(cell, headings);
-    return area ? toRow(cell, area, lines) : [];
+    const unit = columnUnitOf(cell, headings);
+    return unit === undefined ? [] : toRow(cell, unit, lines);
   });
   const firstColumns = rows.filter(
     row =>

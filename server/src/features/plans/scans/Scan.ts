@@ -7,6 +7,8 @@ import {
   type TextLine,
 } from '../../../shared/documents/TextLine';
 import { findRows } from './findRows';
+import { transposed, type Mark } from './Mark';
+import { mendText } from './mendText';
 import { readRows } from './readRows';
 
 export interface Views {
@@ -42,7 +44,7 @@ export class Scan {
   constructor(
     private readonly ocr: Ocr,
     private readonly views: Views,
-    private readonly marks: Box[],
+    private readonly marks: Mark[],
   ) {
     this.box = views.lettering.box;
   }
@@ -58,11 +60,10 @@ export class Scan {
         ink: ink.turned(90),
         lettering: lettering.turned(90),
       },
-      this.marks.map(({ left, top, right, bottom }) => ({
-        left: height - bottom,
-        top: left,
-        right: height - top,
-        bottom: right,
+      this.marks.map(mark => ({
+        ...transposed(mark),
+        left: height - mark.bottom,
+        right: height - mark.top,
       })),
     );
   }
@@ -88,10 +89,13 @@ export class Scan {
     const lines = await this.ocr.read(sheet, {
       ...request,
       region: scaled(region, scale),
+      isLevelled: true,
+      isDarkOnLight: true,
     });
     return joinIntoLines(lines.map(withWordMargins)).map(line => ({
       ...line,
       ...scaled(line, 1 / scale),
+      text: mendText(line.text),
     }));
   }
 }

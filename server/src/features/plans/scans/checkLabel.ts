@@ -1,16 +1,16 @@
-import { groupBy, TYPICAL_AREAS_M2 } from '@aplomb/core';
-import type { PrintedArea } from '../labels/areas';
+import { groupBy } from '@aplomb/core';
 import type { Label } from '../labels/findLabels';
 import { roomTypeOf, strangeWords } from '../labels/roomWords';
+import { agreedArea } from './agreedArea';
 import { CLOSE_UPS, readCloseUp } from './closeUps';
 import type { Scan } from './Scan';
 
-/** An area needs two readings if OCR is sure of one, four if not, and more if any disagree. */
-const VOTES = { sure: 3, doubtful: 1, lead: 4 };
-/** After this many readings of a name alone, its room has no printed area. */
-const READINGS_OF_A_NAME = 3;
-/** A lost decimal point makes a room ten or a hundred times too large. */
-const MOST_TIMES_TYPICAL = 6;
+/** A label that still lacks its name or its area after this many close-ups prints none. */
+const CLOSE_UPS_TO_FIND_BOTH = 4;
+
+function isWhole({ name, area }: Label): boolean {
+  return name !== undefined && area?.isSurelyArea === true;
+}
 
 /** A speck can pass for a short word, so a name needs an area or a second reading to vouch for it. */
 function agreedName(readings: Label[]): string | undefined {
@@ -30,49 +30,27 @@ function agreedName(readings: Label[]): string | undefined {
     .sort((a, b) => strangeWords(a).length - strangeWords(b).length)[0];
 }
 
-function isSure({ areaLine }: Label): boolean {
-  return !areaLine?.hasDoubtfulDigit;
-}
-
-function votesOf(readings: Label[]): number {
-  return readings.reduce(
-    (votes, reading) => votes + (isSure(reading) ? VOTES.sure : VOTES.doubtful),
-    0,
-  );
-}
-
-function agreedArea(readings: Label[], name = ''): PrintedArea | undefined {
-  const largest =
-    TYPICAL_AREAS_M2[roomTypeOf(name) ?? 'other'] * MOST_TIMES_TYPICAL;
-  const plausible = readings.filter(
-    ({ area }) => area && (area.hasDecimals || area.areaM2 <= largest),
-  );
-  const [leader = [], rival = []] = [
-    ...groupBy(plausible, ({ area }) => area?.areaM2).values(),
-  ].sort((a, b) => votesOf(b) - votesOf(a));
-  const isAgreed = votesOf(leader) - votesOf(rival) >= VOTES.lead;
-  return isAgreed
-    ? leader.find(({ area }) => area?.isSurelyArea)?.area
-    : undefined;
+/** What the readings so far know of a label, and where its area stands. */
+function combined(first: Label, readings: Label[]): Label {
+  const fullest = readings.find(isWhole) ?? first;
+  return { ...fullest, name: agreedName(readings) ?? fullest.name };
 }
 
 /** Reads a label again from close up. It keeps an area only when the readings agree on it. */
 export async function checkLabel(scan: Scan, label: Label): Promise<Label> {
   const readings = [label];
-  const fullest = (): Label =>
-    readings.find(({ name, area }) => name && area) ?? label;
   let checked = label;
-  for (const closeUp of CLOSE_UPS) {
-    const reading = await readCloseUp(scan, fullest(), closeUp);
+  for (const [place, closeUp] of CLOSE_UPS.entries()) {
+    const reading = await readCloseUp(scan, combined(label, readings), closeUp);
     if (reading) {
       readings.push(reading);
     }
     const name = agreedName(readings);
-    checked = { ...fullest(), name, area: agreedArea(readings, name) };
-    const hasNoArea =
-      readings.length >= READINGS_OF_A_NAME &&
-      !readings.some(({ area }) => area);
-    if (name && (checked.area || hasNoArea)) {
+    const area = agreedArea(readings, name ?? '');
+    checked = { ...combined(label, readings), name, area };
+    const isHopeless =
+      place + 1 >= CLOSE_UPS_TO_FIND_BOTH && !readings.some(isWhole);
+    if ((name && area) || isHopeless) {
       break;
     }
   }

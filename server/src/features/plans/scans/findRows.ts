@@ -5,6 +5,7 @@ import {
   widthOf,
   type Box,
 } from '../../../shared/documents/Box';
+import { transposed, type Mark } from './Mark';
 
 interface Row {
   box: Box;
@@ -19,6 +20,8 @@ const SHORTEST_ROW = 1.4;
 /** A capital is at most this many times as tall as the small letter beside it. */
 const MOST_UNEVEN = 1.9;
 const SMALLEST_LETTER_PIXELS = 6;
+/** The stub of a wall has one or two, and the shortest word more. */
+const FEWEST_STROKES = 2.8;
 
 function isContinuedBy({ box, last }: Row, mark: Box): boolean {
   const heights = [heightOf(last), heightOf(mark)];
@@ -61,12 +64,14 @@ function lengthOf({ box }: Row): number {
   return widthOf(box) / heightOf(box);
 }
 
-function transposed({ left, top, right, bottom }: Box): Box {
-  return { left: top, top: left, right: bottom, bottom: right };
+/** How many strokes a line along the row would cross, on average. */
+function strokesOf({ box, members }: Row, marks: Mark[]): number {
+  const edges = members.map(place => marks[place]?.leftEdge ?? 0);
+  return edges.reduce((sum, edge) => sum + edge) / heightOf(box);
 }
 
 /** Where level text stands. Letters also line up across their lines, but in shorter rows than along them. */
-export function findRows(marks: Box[]): Box[] {
+export function findRows(marks: Mark[]): Box[] {
   const lengthsAcross = new Map(
     stringRows(marks.map(transposed)).flatMap(column =>
       column.members.map(place => [place, lengthOf(column)] as const),
@@ -79,5 +84,6 @@ export function findRows(marks: Box[]): Box[] {
     row.members.length / 2;
   return stringRows(marks)
     .filter(row => lengthOf(row) > SHORTEST_ROW && isAlongText(row))
+    .filter(row => strokesOf(row, marks) >= FEWEST_STROKES)
     .map(row => row.box);
 }

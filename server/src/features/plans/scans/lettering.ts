@@ -1,18 +1,21 @@
 import { heightOf, widthOf, type Box } from '../../../shared/documents/Box';
 import type { Sheet } from '../../../shared/documents/Sheet';
+import type { Greys } from './Greys';
 import { inkOf, toSheet, type Ink } from './Ink';
+import type { Mark } from './Mark';
+import { withoutHaze } from './withoutHaze';
 
 /** Pixels of ink that touch each other. */
-interface Mark {
+interface Blot {
   pixels: number[];
   darkest: number;
   box: Box;
 }
 
 /** These are levels of ink. */
-const FAINTEST_STROKE = 22;
-const FAINTEST_EDGE = 30;
-const FAINTEST_LETTER = 45;
+const FAINTEST_STROKE = 17;
+const FAINTEST_EDGE = 22;
+const FAINTEST_LETTER = 34;
 /** As a share of the sheet's longer side. */
 const TALLEST_LETTER = 1 / 28;
 
@@ -44,12 +47,12 @@ function withoutStraightStrokes(
   return { data: left, width, height };
 }
 
-/** Lifts off the sheet the mark whose topmost pixel is `first`. */
-function liftMark(
+/** Lifts off the sheet the blot whose topmost pixel is `first`. */
+function liftBlot(
   { data, width }: Ink,
   first: number,
   isLifted: Uint8Array,
-): Mark {
+): Blot {
   const pixels = [first];
   isLifted[first] = 1;
   let [darkest, left, right, last] = [0, width, 0, first];
@@ -74,26 +77,35 @@ function liftMark(
   return { pixels, darkest, box };
 }
 
-/** OCR splits a page into ink and paper at one level, so each letter is brought to full black. */
+/** How many of the pixels have bare paper one `step` before them. */
+function edgeOf({ data }: Ink, pixels: number[], step: number): number {
+  return pixels.filter(pixel => (data[pixel - step] ?? 0) <= FAINTEST_EDGE)
+    .length;
+}
+
 function onlyLetters(
   ink: Ink,
   tallest: number,
-): { letters: Ink; marks: Box[] } {
-  const marks: Box[] = [];
+): { letters: Ink; marks: Mark[] } {
+  const marks: Mark[] = [];
   const letters = new Uint8ClampedArray(ink.data.length);
   const isLifted = new Uint8Array(ink.data.length);
   for (let first = 0; first < letters.length; first++) {
     if ((ink.data[first] ?? 0) <= FAINTEST_EDGE || isLifted[first]) {
       continue;
     }
-    const { pixels, darkest, box } = liftMark(ink, first, isLifted);
+    const { pixels, darkest, box } = liftBlot(ink, first, isLifted);
     if (
       darkest > FAINTEST_LETTER &&
       Math.min(widthOf(box), heightOf(box)) < tallest
     ) {
-      marks.push(box);
+      marks.push({
+        ...box,
+        leftEdge: edgeOf(ink, pixels, 1),
+        topEdge: edgeOf(ink, pixels, ink.width),
+      });
       for (const pixel of pixels) {
-        letters[pixel] = ((ink.data[pixel] ?? 0) * 255) / darkest;
+        letters[pixel] = ink.data[pixel] ?? 0;
       }
     }
   }
@@ -102,13 +114,12 @@ function onlyLetters(
 
 /** A plan as black lettering on white, without its walls and furniture, and where each mark of that lettering is. */
 export async function letteringOf(
-  sheet: Sheet,
-  sidePixels: number,
-): Promise<{ ink: Sheet; lettering: Sheet; marks: Box[] }> {
-  const tallest = sidePixels * TALLEST_LETTER;
-  const ink = await inkOf(await sheet.draw(sheet.box, sidePixels));
+  greys: Greys,
+): Promise<{ ink: Sheet; lettering: Sheet; marks: Mark[] }> {
+  const tallest = Math.max(greys.width, greys.height) * TALLEST_LETTER;
+  const ink = await inkOf(greys);
   const { letters, marks } = onlyLetters(
-    withoutStraightStrokes(ink, tallest),
+    withoutStraightStrokes(withoutHaze(ink), tallest),
     tallest,
   );
 

@@ -9,9 +9,11 @@ import type { Ocr } from '../../../shared/documents/Ocr';
 import {
   longerSideOf,
   openPicture,
+  type Pixels,
   type Sheet,
 } from '../../../shared/documents/Sheet';
 import type { TextLine } from '../../../shared/documents/TextLine';
+import { mendText } from './mendText';
 
 const ROW_PIXELS = 42;
 const PITCH_PIXELS = 64;
@@ -28,15 +30,21 @@ function withMargins(row: Box): Box {
   };
 }
 
+/** OCR splits a page into ink and paper at one level, so each row is brought to full black. */
+async function drawStrip(sheet: Sheet, region: Box): Promise<Pixels> {
+  const strip = await sheet.draw(
+    region,
+    (longerSideOf(region) * ROW_PIXELS) / heightOf(region),
+  );
+  const darkest = Buffer.from(strip.data).reduce((a, b) => Math.min(a, b));
+  const gain = 255 / Math.max(1, 255 - darkest);
+  return { ...strip, data: strip.data.map(tone => 255 - (255 - tone) * gain) };
+}
+
 /** The regions one under the other, all at one size. */
 async function setAsPage(sheet: Sheet, regions: Box[]): Promise<Sheet> {
   const strips = await Promise.all(
-    regions.map(region =>
-      sheet.draw(
-        region,
-        (longerSideOf(region) * ROW_PIXELS) / heightOf(region),
-      ),
-    ),
+    regions.map(region => drawStrip(sheet, region)),
   );
   const page = sharp({
     create: {
@@ -60,10 +68,12 @@ async function setAsPage(sheet: Sheet, regions: Box[]): Promise<Sheet> {
 export function asOneLine(parts: TextLine[], box: Box): TextLine {
   return {
     ...box,
-    text: parts
-      .toSorted((a, b) => a.left - b.left)
-      .map(part => part.text)
-      .join(' '),
+    text: mendText(
+      parts
+        .toSorted((a, b) => a.left - b.left)
+        .map(part => part.text)
+        .join(' '),
+    ),
     hasDoubtfulDigit: parts.some(part => part.hasDoubtfulDigit),
   };
 }
@@ -78,6 +88,7 @@ export async function readRows(
   const page = await setAsPage(sheet, regions);
   const lines = await ocr.read(page, {
     layout: 'rows',
+    isDarkOnLight: true,
     sidePixels: longerSideOf(page.box),
   });
   return regions

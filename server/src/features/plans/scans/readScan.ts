@@ -3,9 +3,12 @@ import type { Ocr } from '../../../shared/documents/Ocr';
 import type { Sheet } from '../../../shared/documents/Sheet';
 import { findLabels, type Label } from '../labels/findLabels';
 import { mergeSheets, roomsOfSheet, type PlanRoom } from '../labels/rooms';
+import { roomTypeOf } from '../labels/roomWords';
 import { checkLabel } from './checkLabel';
 import { letteringOf } from './lettering';
+import { isRoomWithDecimals, withoutLostComma } from './lostCommas';
 import { Scan } from './Scan';
+import { straighten } from './straighten';
 
 const SIDE_PIXELS = 3_000;
 /** One room may be a chance reading of text that is upside down. */
@@ -22,18 +25,26 @@ function withoutRepeats(labels: Label[]): Label[] {
   });
 }
 
+/** A table's names are read only once, and a misread one would repeat a room of the drawing. */
+function isCheckable({ isInTable, name = '' }: Label): boolean {
+  return !isInTable || roomTypeOf(name) !== undefined;
+}
+
 async function readLevelRooms(
   scan: Scan,
   deadline: number,
 ): Promise<PlanRoom[]> {
-  const lines = await scan.readAll(deadline);
+  const found = findLabels(await scan.readAll(deadline)).filter(isCheckable);
   const labels: Label[] = [];
-  for (const label of findLabels(lines)) {
+  for (const label of found) {
     if (Date.now() < deadline) {
       labels.push(await checkLabel(scan, label));
     }
   }
-  return roomsOfSheet(withoutRepeats(labels));
+  const hasDecimals = [...found, ...labels].some(isRoomWithDecimals);
+  return roomsOfSheet(
+    withoutRepeats(hasDecimals ? labels.map(withoutLostComma) : labels),
+  );
 }
 
 async function readEitherWayUp(
@@ -50,11 +61,12 @@ async function readEitherWayUp(
 
 /** The rooms on a picture of a plan, whichever way the sheet lies and its labels run. */
 export async function readScan(
-  original: Sheet,
+  sheet: Sheet,
   ocr: Ocr,
   deadline: number,
 ): Promise<PlanRoom[]> {
-  const { marks, ...views } = await letteringOf(original, SIDE_PIXELS);
+  const { greys, original } = await straighten(sheet, SIDE_PIXELS);
+  const { marks, ...views } = await letteringOf(greys);
   const scan = new Scan(ocr, { ...views, original }, marks);
   return mergeSheets([
     await readEitherWayUp(scan, deadline),

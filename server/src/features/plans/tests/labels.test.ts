@@ -54,6 +54,8 @@ describe('an area', () => {
     '31 m³',
     'S=B47 m2',
     '21 5m²',
+    '2m50',
+    '12 ft',
   ])('is not seen in %s', text => {
     expect(listed(sheet(label(100, 100, 'Bedroom', text)))).toEqual([
       'Bedroom',

@@ -41,6 +41,42 @@ it('reads a picture with light text on dark', OCR, async () => {
   expect(await areasIn(blueprint, false)).toEqual(PRINTED);
 });
 
+it('reads a picture that leans by six degrees', OCR, async () => {
+  const askew = await photograph(samplePlanPage(), {
+    edit: picture => picture.rotate(6, { background: 'white' }),
+  });
+
+  expect(await areasIn(askew, false)).toEqual(PRINTED);
+});
+
+it('reads a label over a hatched floor', OCR, async () => {
+  const hatching = Array.from(
+    { length: 50 },
+    (_, line) => `M${line * 8} 0l-200 200`,
+  );
+  const svg = `<svg width="200" height="200"><path d="${hatching.join('')}" stroke="#bbb" stroke-width="0.5"/><text x="50" y="100" font-size="12">Cuisine 8,46 m²</text></svg>`;
+
+  expect(await areasIn(await photograph([{ svg }]), false)).toEqual({
+    Cuisine: 8.46,
+  });
+});
+
+it('reads a pictured table whose unit heads the column', OCR, async () => {
+  const table = Object.entries({
+    Pièce: 'Surface (m²)',
+    Séjour: '22,50',
+    Cuisine: '8,35',
+  }).flatMap(([name, area], row) => [
+    textAt(100, 100 + row * 20, name),
+    textAt(220, 100 + row * 20, area),
+  ]);
+
+  expect(await areasIn(await photograph(table), false)).toEqual({
+    Séjour: 22.5,
+    Cuisine: 8.35,
+  });
+});
+
 it('reads a sideways scan whose text layer is garbage', OCR, async () => {
   const sideways = await scan(samplePlanPage(), {
     edit: picture =>
