@@ -16,7 +16,10 @@ export const MOST_PLAN_ROOMS = 200;
 
 export const plansRequestSchema = z.object({
   projectId: idSchema,
-  fileKeys: z.array(fileKeySchema).min(1).max(LIMITS.planFiles),
+  fileKeys: z
+    .array(fileKeySchema)
+    .min(1)
+    .max(LIMITS.planFiles, `may name at most ${LIMITS.planFiles} files`),
   note: workNoteSchema.default(''),
   language: languageSchema.default('en'),
 });

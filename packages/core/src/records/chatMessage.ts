@@ -5,7 +5,12 @@ import { lineSourceSchema, proposalSchema } from './lineItem';
 
 export const chatTurnSchema = z.object({
   role: z.enum(['user', 'assistant']),
-  text: z.string().max(LIMITS.chatMessageCharacters),
+  text: z
+    .string()
+    .max(
+      LIMITS.chatMessageCharacters,
+      `may have at most ${LIMITS.chatMessageCharacters} characters`,
+    ),
   /** Set when another mode wrote the message for the user. The lines that it leads to carry it. */
   source: lineSourceSchema.optional(),
 });

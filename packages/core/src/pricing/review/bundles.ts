@@ -117,6 +117,13 @@ export const BUNDLES = new Map(
   Object.entries({
     ...HOME_WIDE,
     'complete-bathroom': BATHROOM,
+    'bathroom-refresh': [
+      'regrouting',
+      'basin-tap',
+      'shower-mixer',
+      'vanity-unit',
+      'bathroom-mirror',
+    ],
     'bathroom-by-area': [...BATHROOM, 'complete-bathroom'],
     'complete-walk-in-shower': [...SHOWER, 'waterproofing'],
     'bath-to-shower': [...SHOWER, 'remove-bath'],

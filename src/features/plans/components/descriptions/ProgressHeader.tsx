@@ -2,7 +2,12 @@ import type { WorkPackage } from '@aplomb/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorNotice, Text, useIsConnected } from '../../../../shared/ui';
+import {
+  ErrorNotice,
+  LiveText,
+  Text,
+  useIsConnected,
+} from '../../../../shared/ui';
 import { withStatus } from '../../domain/progress';
 import type { Writing } from '../../hooks/useWriting';
 
@@ -20,9 +25,9 @@ export function ProgressHeader({
   const total = packages.length;
   return (
     <View className="mb-3 gap-2">
-      <Text size="sm" weight="medium" aria-live="polite">
+      <LiveText size="sm" weight="medium">
         {t('plans.descriptions.progress', { count, total })}
-      </Text>
+      </LiveText>
       <View className="h-1.5 overflow-hidden rounded-full bg-border">
         <View
           className="h-full bg-primary"

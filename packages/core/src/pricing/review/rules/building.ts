@@ -19,6 +19,7 @@ export const NEW_WINDOWS = [
   'pvc-french-window',
   'aluminium-french-window',
   'timber-french-window',
+  'composite-french-window',
 ];
 
 export const WALL_INSULATIONS = [

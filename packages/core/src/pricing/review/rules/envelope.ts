@@ -109,7 +109,7 @@ export const ENVELOPE_RULES: CompanionRule[] = [
   {
     when: [...PITCHED_ROOFS, ...METAL_ROOFS, 'reroof'],
     suggest: 'zinc-gutter',
-    unless: ['pvc-gutter', 'aluminium-gutter'],
+    unless: ['pvc-gutter', 'aluminium-gutter', 'copper-gutter'],
     reason: {
       en: 'Gutters are usually renewed with the roof, while the scaffolding is up.',
       fr: 'Les gouttières se changent en général avec la toiture, tant que l’échafaudage est là.',

@@ -7,6 +7,7 @@ import { fromRelatedWork, type CompanionRule } from './CompanionRule';
 const WASTE_M3 = new Map([
   ['strip-bathroom', 1.5],
   ['strip-kitchen', 2],
+  ['masonry-demolition', 1.5],
   ['full-strip-out', 0.25],
   ['remove-floor-tiles', 0.03],
   ['remove-wall-tiles', 0.03],
@@ -39,7 +40,7 @@ function wasteVolume(causes: LineDraft[]): TakeOff | undefined {
 export const WASTE_RULE: CompanionRule = {
   when: [...WASTE_M3.keys()],
   suggest: 'waste-removal',
-  unless: ['skip-hire'],
+  unless: ['skip-hire', 'small-skip-hire', 'large-skip-hire'],
   quantity: wasteVolume,
   reason: {
     en: 'What is stripped out has to be carted away, and tips charge for it.',
