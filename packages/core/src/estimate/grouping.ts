@@ -1,6 +1,12 @@
 import { groupBy } from '../collections';
 import { sumAmounts } from '../money';
-import type { LineItem, WorkPackage, Zone } from '../records';
+import {
+  liveRecords,
+  type AnyRecord,
+  type LineItem,
+  type WorkPackage,
+  type Zone,
+} from '../records';
 import { TRADES, type Trade } from '../vocabulary';
 import { isPriced, type Priced } from './lines';
 import { sumLines } from './totals';
@@ -10,6 +16,14 @@ export interface EstimateParts {
   zones: Zone[];
   packages: WorkPackage[];
   lines: LineItem[];
+}
+
+export function estimatePartsOf(records: readonly AnyRecord[]): EstimateParts {
+  return {
+    zones: liveRecords(records, 'zone'),
+    packages: liveRecords(records, 'workPackage'),
+    lines: liveRecords(records, 'lineItem'),
+  };
 }
 
 export interface PackageGroup {

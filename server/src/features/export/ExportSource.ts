@@ -20,3 +20,8 @@ export interface ExportSource {
   cover?: PrintedCover;
   renderings: PrintedRendering[];
 }
+
+/** The same with its lines still as text. Parsing and copying thousands would hold up the thread that answers calls. */
+export interface StoredSource extends Omit<ExportSource, 'parts'> {
+  recordsJson: string;
+}

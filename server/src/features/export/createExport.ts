@@ -11,11 +11,10 @@ import { files } from '../../shared/database/schema';
 import type { ServerContext } from '../../shared/ServerContext';
 import { removeFiles, saveFile } from '../files';
 import { exportFileName } from './exportFileName';
-import type { ExportSource } from './ExportSource';
+import type { StoredSource } from './ExportSource';
 import { loadSource } from './loadSource';
-import { refuseOverlongPdf } from './refuseOverlongPdf';
 
-const WRITE_EXPORT = new URL('./writeExport.ts', import.meta.url);
+const WRITE_EXPORT = new URL('./writeStoredExport.ts', import.meta.url);
 
 function keyPrefix({ document, format }: ExportRequest): string {
   return `export-${document}-${format}-`;
@@ -49,14 +48,13 @@ export async function createExport(
   // Listed first, so that an export which finishes while this one runs keeps its file.
   const earlierKeys = await listKeysOfKind(context.db, user.id, request);
   const source = await loadSource(context, user, request);
-  refuseOverlongPdf(source);
   const key = keyPrefix(request) + randomUUID();
   await saveFile(context, {
     ownerId: user.id,
     projectId: request.projectId,
     key,
     mimeType: EXPORT_MIME_TYPES[request.format],
-    bytes: await context.workers.run<ExportSource, Uint8Array>(
+    bytes: await context.workers.run<StoredSource, Uint8Array>(
       WRITE_EXPORT,
       source,
       signal,

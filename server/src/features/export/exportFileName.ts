@@ -1,5 +1,5 @@
 import { toShareableName } from '@aplomb/core';
-import type { ExportSource } from './ExportSource';
+import type { StoredSource } from './ExportSource';
 import { WORDING } from './report/wording';
 
 /** "Estimate 2027-01-08 - Flat in Lyon.pdf". The project comes last, since a long name is cut. */
@@ -7,7 +7,7 @@ export function exportFileName({
   request: { document, format, language },
   project,
   date,
-}: ExportSource): string {
+}: StoredSource): string {
   const { title } = WORDING[language][document];
   return toShareableName(`${title} ${date} - ${project.name}.${format}`);
 }

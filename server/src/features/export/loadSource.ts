@@ -1,7 +1,7 @@
 import { hasPictures, type ExportRequest, type User } from '@aplomb/core';
 import type { ServerContext } from '../../shared/ServerContext';
-import { loadEstimateParts, requireProject } from '../records';
-import type { ExportSource } from './ExportSource';
+import { loadEstimateJson, requireProject } from '../records';
+import type { StoredSource } from './ExportSource';
 import { loadCover, loadRenderings } from './loadPictures';
 
 function todayInUtc(): string {
@@ -12,14 +12,14 @@ export async function loadSource(
   context: ServerContext,
   user: User,
   request: ExportRequest,
-): Promise<ExportSource> {
+): Promise<StoredSource> {
   const project = await requireProject(context.db, user.id, request.projectId);
   return {
     request,
     date: request.date ?? todayInUtc(),
     author: user,
     project,
-    parts: await loadEstimateParts(context.db, user.id, project.id),
+    recordsJson: await loadEstimateJson(context.db, user.id, project.id),
     cover: hasPictures(request)
       ? await loadCover(context, user.id, project)
       : undefined,

@@ -7,7 +7,6 @@ import { writeWorkbook } from './workbook/writeWorkbook';
 const COMPOSERS = { estimate: composeEstimate, bid: composeBid };
 const WRITERS = { pdf: writePdf, xlsx: writeWorkbook };
 
-/** Runs in the worker pool. */
 export default function writeExport(source: ExportSource): Promise<Uint8Array> {
   const { document, format } = source.request;
   const report = COMPOSERS[document](source);

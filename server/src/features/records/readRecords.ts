@@ -1,4 +1,5 @@
 import {
+  estimatePartsOf,
   liveRecords,
   type AnyRecord,
   type EstimateParts,
@@ -6,7 +7,7 @@ import {
   type RecordOf,
   type RecordType,
 } from '@aplomb/core';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../shared/database/openDatabase';
 import { records } from '../../shared/database/schema';
 import { ApiError } from '../../shared/http/ApiError';
@@ -64,21 +65,32 @@ export async function requireProject(
   return project;
 }
 
-/** Read in one query, so that the three lists are of one moment. */
+/** A project's zones, packages and lines as a JSON list. One query reads them, so they are of one moment. */
+export async function loadEstimateJson(
+  db: Queryable,
+  ownerId: string,
+  projectId: string,
+): Promise<string> {
+  const [row] = await db
+    .select({ json: sql<string | null>`json_agg(${records.body})::text` })
+    .from(records)
+    .where(
+      and(
+        eq(records.ownerId, ownerId),
+        eq(records.projectId, projectId),
+        inArray(records.type, ['zone', 'workPackage', 'lineItem']),
+        isNull(records.deletedAt),
+      ),
+    );
+  return row?.json ?? '[]';
+}
+
 export async function loadEstimateParts(
   db: Queryable,
   ownerId: string,
   projectId: string,
 ): Promise<EstimateParts> {
-  const ofEstimate = inArray(records.type, ['zone', 'workPackage', 'lineItem']);
-  const parts = await selectLive(
-    db,
-    ownerId,
-    and(eq(records.projectId, projectId), ofEstimate),
+  return estimatePartsOf(
+    JSON.parse(await loadEstimateJson(db, ownerId, projectId)),
   );
-  return {
-    zones: liveRecords(parts, 'zone'),
-    packages: liveRecords(parts, 'workPackage'),
-    lines: liveRecords(parts, 'lineItem'),
-  };
 }
