@@ -3,7 +3,6 @@ import {
   foldText,
   type BookSearch,
   type Room,
-  type RoomType,
   type WorkScope,
 } from '@aplomb/core';
 import type { Conversation } from '../conversation/loadConversation';
@@ -11,9 +10,11 @@ import { namedThing, readKeptThing, readScope } from '../text/readWish';
 import type { Job, UnlistedWork } from '../work/Job';
 import { findRoomPart, type RoomPartName } from '../work/roomParts';
 import { chooseService, OTHER_WORK } from './chooseService';
+import { codeInContext } from './codeInContext';
 import type { PlacedNote } from './placeNotes';
 import { priceUnlistedWork } from './priceUnlistedWork';
 import type { AskModel } from './Prompt';
+import { shortlistServices } from './shortlistServices';
 import { tidyWishes } from './tidyWishes';
 import {
   withStatedQuantities,
@@ -40,17 +41,6 @@ interface JobReading {
 const TOILET = /\b(toilet|loo|toilettes?|wc)\b/;
 const NEW_TOILET = /\b(new|nouvelles?|neufs?|neuves?)\b/;
 const OWN_WATER_HEATER = /thermodynami|heat.pump (water heater|cylinder)/;
-
-/** Everyday words, such as "sink" and "tap", mean another service in these rooms. */
-const MEANINGS_IN_ROOM: Partial<Record<RoomType, Record<string, string>>> = {
-  bathroom: { 'kitchen-sink': 'basin' },
-  toilet: { 'kitchen-sink': 'hand-basin' },
-  kitchen: {
-    'basin-tap': 'kitchen-tap',
-    'wall-tiling': 'splashback-tiling',
-    'fitted-wardrobe': 'kitchen-units',
-  },
-};
 
 /** A certificate lists one heat pump twice, under heating and under hot water. */
 function withOneHeatPump(
@@ -113,22 +103,28 @@ export class JobReader {
       : {};
   }
 
-  private async findWork(
-    wish: string,
-    { roomType = 'other' }: Room,
-  ): Promise<Meaning> {
-    const { book, language } = this.conversation.pricing;
+  private async findWork(wish: string, room: Room): Promise<Meaning> {
+    const { language } = this.conversation.pricing;
     const code = await chooseService(wish, language, this.search, this.ask);
     if (code === undefined) {
       return { isUnreadable: true };
     }
-    if (code === OTHER_WORK) {
-      const unlisted = await priceUnlistedWork(wish, language, this.ask);
-      return { unlisted, isUnreadable: !unlisted };
+    if (code !== OTHER_WORK) {
+      return this.toMeaning(code, wish, room);
     }
+    const unlisted = await priceUnlistedWork(wish, language, this.ask);
+    // The model's own label can show that the work is in the book after all.
+    const [nearest] = shortlistServices(unlisted?.label ?? '', this.search);
+    return nearest?.isExact
+      ? this.toMeaning(nearest.service.code, wish, room)
+      : { unlisted, isUnreadable: !unlisted };
+  }
+
+  private toMeaning(code: string, wish: string, room: Room): Meaning {
+    const { pricing, thread } = this.conversation;
     const service = findService(
-      book,
-      MEANINGS_IN_ROOM[roomType]?.[code] ?? code,
+      pricing.book,
+      codeInContext(code, room, thread.requestText),
     );
     return service ? { chosen: { wish, service } } : { skipped: wish };
   }

@@ -18,7 +18,7 @@ import { WISH_INSTRUCTIONS } from './wishInstructions';
 const DECISIONS_SHOWN = 8;
 const ROOMS_SHOWN = 30;
 const ANSWER_TOKENS = 800;
-const ALWAYS_ON_OFFER = ['whole home', 'outdoors', 'toilet', 'other room'];
+const ALWAYS_ON_OFFER = ['whole home', 'outdoors', 'other room'];
 
 const ASKING_THE_PRICE =
   /\b(how much|cost|price|estimate|combien|coute?|prix|devis|chiffre[rz]|estime[rz])\b/;
@@ -68,7 +68,10 @@ function roomsOnOffer({ soFar, thread }: Conversation): {
 } {
   const request = foldText(thread.requestText);
   const named = findRoomKinds(request);
-  const isOpen = named.every(({ id }) => ALWAYS_ON_OFFER.includes(id));
+  // A toilet is as often a fitting as a room.
+  const isOpen = named.every(
+    ({ id }) => id === 'toilet' || ALWAYS_ON_OFFER.includes(id),
+  );
   const kinds = ROOM_KINDS.filter(
     kind => isOpen || named.includes(kind) || ALWAYS_ON_OFFER.includes(kind.id),
   );

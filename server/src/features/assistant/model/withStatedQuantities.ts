@@ -1,7 +1,10 @@
 import { foldText, LIMITS, type Room, type Service } from '@aplomb/core';
 import { isInUnit, readFigures, type Figure } from '../text/readFigures';
+import { namedThing } from '../text/readWish';
 import { splitClauses } from '../text/splitClauses';
 import type { ListedWork } from '../work/Job';
+
+const SHORTEST_TELLING_WORD = 4;
 
 export interface ChosenService {
   wish: string;
@@ -30,7 +33,13 @@ export function withStatedQuantities(
     const possible = written
       .filter(figure => mayBeQuantity(figure, service, room))
       .map(figure => figure.value);
-    const clause = clauses.find(text => text.includes(foldText(wish))) ?? '';
+    const words = namedThing(wish)
+      .split(' ')
+      .filter(word => word.length >= SHORTEST_TELLING_WORD);
+    const clause =
+      clauses.find(
+        text => words.length > 0 && words.every(word => text.includes(word)),
+      ) ?? '';
     const stated = [wish, clause]
       .flatMap(readFigures)
       .find(

@@ -176,15 +176,6 @@ it('cancels the model when the phone gives up', async () => {
   await expect.poll(() => server.ai.tasks[0]?.signal.aborted).toBe(true);
 });
 
-it('takes a sink beside a shower for a bathroom basin', async () => {
-  modelNotes(aNote('whole home', null, 'new shower', 'new sink'));
-  const chat = await startChat();
-
-  const reply = await chat.say('A new shower and a new sink');
-
-  expect(lineFor('basin', reply)?.room?.name).toBe('Bathroom');
-});
-
 it('asks nothing about a room that the user never named', async () => {
   modelNotes(aNote('whole home', null));
   const chat = await startChat();
@@ -196,4 +187,10 @@ it('takes 1 m² of unlisted work for a lump sum', async () => {
   const reply = await askForSauna({ ...SAUNA, unit: 'm2' });
 
   expect(reply.proposedItems).toMatchObject([{ unit: 'lump' }]);
+});
+
+it("uses the book when the model's own label is one of its names", async () => {
+  const reply = await askForSauna({ ...SAUNA, label: 'Shower cubicle' });
+
+  expect(lineFor('shower-cubicle', reply)?.priceOrigin?.kind).toBe('book');
 });

@@ -157,3 +157,12 @@ it('counts as unreadable a line too large for an estimate', async () => {
 
   expect(reply.unreadableCount).toBeGreaterThan(0);
 });
+
+it('finds a count that the model left out of the wish', async () => {
+  modelNotes(aNote('whole home', null, 'changer les fenêtres'));
+  const chat = await startChat();
+
+  const reply = await chat.say('changer 9 fenetres');
+
+  expect(lineFor('pvc-window', reply)?.quantity).toBe(9);
+});

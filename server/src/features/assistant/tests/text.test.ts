@@ -73,6 +73,7 @@ describe('the site', () => {
 describe('wishes', () => {
   it.each([
     ['redo the bathroom', 'renovate'],
+    ['renovate the family bathroom', 'renovate'],
     ['tout refaire', 'gut'],
     ['un coup de frais', 'refresh'],
     ['redo the wiring', undefined],

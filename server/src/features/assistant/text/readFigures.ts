@@ -50,7 +50,8 @@ const FIGURE = new RegExp(
 const WRITTEN_UNITS = ['m2', 'm3', 'm', 'hour', 'unit'] as const;
 
 const NEARBY_CHARACTERS = 60;
-const OF_SOMETHING = /^ (of |de |d')(?!floor\b|sol\b|surface|plain)[a-z]/;
+const OF_SOMETHING =
+  /^ (of |de |d'|to |a (?=[a-z]+(er|re)\b))(?!redo|refaire|renov|floor\b|sol\b|surface|plain)[a-z]/;
 const OUTER_SURFACE =
   /\b(roof|facade|loft|attic|wall|toit|toiture|comble|mur)s?[ ,:(]*((of|is|de|about|environ) ){0,2}$/;
 

@@ -13,13 +13,13 @@ const ORDINALS = [
 ];
 
 const NUMBERED_FLOOR =
-  /\b(\d{1,2}) ?(?:st|nd|rd|th|er|e|i?eme)[ -](?:floor|etage|(?:sans|avec) as)/;
+  /\b(\d{1,2}) ?(?:st|nd|rd|th|er|e|i?eme)[ -](?:floor|etage|(?=(?:sans|avec) as))/;
 
 /** Where two phrases match, the later one stands. */
 const PHRASES: [RegExp, Site][] = [
   [/\b(ground floor|rez.de.chaussee|rdc)\b/, { floor: 0 }],
   ...ORDINALS.map((ordinal, index): [RegExp, Site] => [
-    new RegExp(`\\b(${ordinal})[ -](floor|etage|(sans|avec) as)`),
+    new RegExp(`\\b(${ordinal})[ -](floor|etage|(?=(sans|avec) as))`),
     { floor: index + 1 },
   ]),
   [/\b((an?|with|the) (lift|elevator)|as[cs]?en[cs]eur)\b/, { hasLift: true }],
