@@ -1,6 +1,7 @@
 export {
   findRecord,
   listRecords,
+  loadEstimateJson,
   loadEstimateParts,
   requireProject,
 } from './readRecords';

@@ -103,13 +103,11 @@ describe('the share sheet', () => {
 
 describe('the PDF previewer', () => {
   it('draws the first page, which the library numbers 0', async () => {
-    jest
-      .mocked(PdfThumbnail.generate)
-      .mockImplementation(async (_, page) => ({
-        uri: `page-${page}`,
-        width: 1,
-        height: 1,
-      }));
+    jest.mocked(PdfThumbnail.generate).mockImplementation(async (_, page) => ({
+      uri: `page-${page}`,
+      width: 1,
+      height: 1,
+    }));
 
     expect(await nativePdfPreviewer.drawFirstPage('file:///a')).toBe('page-0');
   });

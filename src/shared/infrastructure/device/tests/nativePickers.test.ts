@@ -36,11 +36,9 @@ describe('photos', () => {
   });
 
   it('that iOS calls image/jpg are JPEG', async () => {
-    jest
-      .mocked(launchCamera)
-      .mockResolvedValue({
-        assets: [{ uri: 'file:///a.jpg', type: 'image/jpg' }],
-      });
+    jest.mocked(launchCamera).mockResolvedValue({
+      assets: [{ uri: 'file:///a.jpg', type: 'image/jpg' }],
+    });
 
     expect((await nativePhotos.fromCamera())?.mimeType).toBe('image/jpeg');
   });
