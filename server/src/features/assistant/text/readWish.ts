@@ -17,7 +17,7 @@ const SCOPE_WORDS: [WorkScope, RegExp][] = [
 ];
 
 const FILLERS =
-  /\b(an?|the|my|our|it|in|of|up|about|whole|entire|full|fit|change|room|(complete|total|entiere)\w*|une?|l[ae]?|ma|mon|notre|d[eu]?|dans|avec|environ|family|main|master|guest|small|upstairs|downstairs|petite?|parentale|principale|donner|poser|changer|piece)\b/g;
+  /\b(an?|the|my|our|it|in|of|up|about|whole|entire|full|fit|change|room|(complete|total|entiere)\w*|une?|l[ae]?|ma|mon|notre|d[eu]?|dans|avec|sans|environ|family|main|master|guest|small|upstairs|downstairs|petite?|parentale|principale|donner|poser|changer|piece)\b/g;
 
 const REDOING =
   /\b(re-?do|renovat(e|ion)|refurbish|remodel|refaire|renover)\b.*/;
