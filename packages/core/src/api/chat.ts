@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { siteSchema } from '../pricing/site';
 import { chatTurnSchema, idSchema, proposalSchema } from '../records';
-import { languageSchema } from '../vocabulary';
+import { languageSchema, unitSystemSchema } from '../vocabulary';
 
 export const chatRequestSchema = z.object({
   projectId: idSchema,
-  messages: z.array(chatTurnSchema).refine(turns => turns.some(({ role, text }) => role === 'user' && text.trim()), 'There is no message to answer.'),
+  messages: z
+    .array(chatTurnSchema)
+    .refine(
+      turns => turns.some(({ role, text }) => role === 'user' && text.trim()),
+      'There is no message to answer.',
+    ),
   language: languageSchema.optional(),
+  unitSystem: unitSystemSchema.optional(),
 });
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 

@@ -3,6 +3,7 @@ import {
   type ChatMessage,
   type ChatTurn,
   type Language,
+  type UnitSystem,
 } from '@aplomb/core';
 import { v5 as derivedId } from 'uuid';
 import type { RecordRepository } from '../../../shared/application/ports/RecordRepository';
@@ -24,7 +25,11 @@ export class FetchReplyUseCase {
     private readonly describeSite: DescribeSiteUseCase,
   ) {}
 
-  async execute(projectId: string, language: Language): Promise<void> {
+  async execute(
+    projectId: string,
+    language: Language,
+    unitSystem: UnitSystem,
+  ): Promise<void> {
     // The server reads what is accepted and rejected from its own copy.
     await this.synchronizer.syncNow();
     const thread = inThreadOrder(
@@ -37,6 +42,7 @@ export class FetchReplyUseCase {
     const { site, ...reply } = await this.chat.reply({
       projectId,
       language,
+      unitSystem,
       messages: thread.map(toTurn),
     });
     if (site) {

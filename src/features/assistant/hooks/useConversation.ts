@@ -36,7 +36,7 @@ export function useConversation(
   projectId: string,
   seed?: ChatSeed,
 ): Conversation {
-  const { language } = useFormatter();
+  const { language, unitSystem } = useFormatter();
   const queries = useQueryClient();
   const postMessage = useService(PostMessageUseCase);
   const fetchReply = useService(FetchReplyUseCase);
@@ -51,7 +51,7 @@ export function useConversation(
         await postMessage.execute(projectId, message);
         onPosted?.();
       }
-      await fetchReply.execute(projectId, language);
+      await fetchReply.execute(projectId, language, unitSystem);
     },
   });
 

@@ -2,7 +2,7 @@ import {
   foldText,
   lineTotal,
   sumAmounts,
-  type Language,
+  type Formatter,
   type Room,
 } from '@aplomb/core';
 import { draftJob } from '../work/draftJob';
@@ -21,10 +21,11 @@ export interface WordedQuestion {
 function word(
   question: Question,
   room: Room,
-  language: Language,
+  format: Formatter,
 ): WordedQuestion {
+  const { language } = format;
   const text = question.text[language];
-  const replies = question.quickReplies(room.roomType ?? 'other');
+  const replies = question.quickReplies(room.roomType ?? 'other', format);
   return {
     text:
       question.about === 'room'
@@ -46,9 +47,9 @@ function withAnswer(
   };
 }
 
-export function withAnswers(job: Job, { thread, pricing }: Conversation): Job {
+export function withAnswers(job: Job, { thread, format }: Conversation): Job {
   return QUESTIONS.map(question =>
-    thread.answerTo(word(question, job.room, pricing.language).text),
+    thread.answerTo(word(question, job.room, format).text),
   ).reduce(withAnswer, job);
 }
 
@@ -58,15 +59,17 @@ function changesThePrice(
   job: Job,
   conversation: Conversation,
 ): boolean {
-  const totals = word(question, job.room, 'en').quickReplies.map(reply => {
-    const answer = question.read(foldText(reply));
-    const site = { ...conversation.pricing.site, ...answer?.site };
-    const lines = draftJob(withAnswer(job, answer), {
-      ...conversation,
-      pricing: { ...conversation.pricing, site },
-    });
-    return sumAmounts(lines.map(lineTotal));
-  });
+  const totals = word(question, job.room, conversation.format).quickReplies.map(
+    reply => {
+      const answer = question.read(foldText(reply));
+      const site = { ...conversation.pricing.site, ...answer?.site };
+      const lines = draftJob(withAnswer(job, answer), {
+        ...conversation,
+        pricing: { ...conversation.pricing, site },
+      });
+      return sumAmounts(lines.map(lineTotal));
+    },
+  );
   return new Set(totals).size > 1;
 }
 
@@ -74,14 +77,14 @@ export function nextQuestion(
   jobs: Job[],
   conversation: Conversation,
 ): WordedQuestion | undefined {
-  const { thread, pricing } = conversation;
+  const { thread, pricing, format } = conversation;
   const hasAskedEnough = thread.questionCount >= QUESTIONS_PER_REQUEST;
   const questions = QUESTIONS.filter(
     ({ isEssential }) => isEssential || !hasAskedEnough,
   );
   for (const question of questions) {
     for (const job of jobs) {
-      const worded = word(question, job.room, pricing.language);
+      const worded = word(question, job.room, format);
       if (
         question.isOpen(job, pricing) &&
         !thread.hasAsked(worded.text) &&

@@ -1,9 +1,8 @@
 import {
-  Formatter,
   givenArea,
   proposalSchema,
   type ChatReply,
-  type Language,
+  type Formatter,
   type Proposal,
   type Room,
 } from '@aplomb/core';
@@ -34,24 +33,23 @@ function listOf(names: string[]): string {
   return hiddenCount > 0 ? `${shown} (+${hiddenCount})` : shown;
 }
 
-function describeRoom(room: Room, language: Language): string {
+function describeRoom(room: Room, format: Formatter): string {
   const area = givenArea(room);
-  return area
-    ? `${room.name} (${new Formatter(language).quantity(area, 'm2')})`
-    : room.name;
+  return area ? `${room.name} (${format.quantity(area, 'm2')})` : room.name;
 }
 
 function describeWork(
   work: ProposedWork,
   skipped: string[],
-  language: Language,
+  format: Formatter,
 ): string {
+  const { language } = format;
   const wording = WORDING[language];
   const labelsOf = (lines: Proposal[]): string =>
     listOf(lines.map(line => line.label));
   const rooms = listOf(
     work.proposals.flatMap(({ room }) =>
-      room ? describeRoom(room, language) : [],
+      room ? describeRoom(room, format) : [],
     ),
   );
   const companions = labelsOf(work.companions);
@@ -80,7 +78,7 @@ function replyToWork(
   const work = proposeWork(jobs, conversation.soFar, conversation);
   const valid = readItems(proposalSchema, work.proposals);
   return {
-    text: describeWork(work, skipped, language),
+    text: describeWork(work, skipped, conversation.format),
     proposedItems: valid.items.slice(0, PROPOSALS_PER_REPLY),
     followUp:
       valid.items.length > PROPOSALS_PER_REPLY ? thereIsMore : anythingElse,

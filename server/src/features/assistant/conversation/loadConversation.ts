@@ -1,4 +1,4 @@
-import type { ChatRequest, Project } from '@aplomb/core';
+import { Formatter, type ChatRequest, type Project } from '@aplomb/core';
 import type { ServerContext } from '../../../shared/ServerContext';
 import { loadPricingContext } from '../../prices';
 import { requireProject } from '../../records';
@@ -12,12 +12,13 @@ export interface Conversation extends Drafting {
   project: Project;
   thread: Thread;
   soFar: WorkSoFar;
+  format: Formatter;
 }
 
 export async function loadConversation(
   context: ServerContext,
   ownerId: string,
-  { projectId, messages, language }: ChatRequest,
+  { projectId, messages, language, unitSystem }: ChatRequest,
 ): Promise<Conversation> {
   const stored = await requireProject(context.db, ownerId, projectId);
   const thread = new Thread(messages);
@@ -33,5 +34,14 @@ export async function loadConversation(
     ),
   ]);
   const quality = texts.map(readQuality).findLast(Boolean) ?? 'standard';
-  return { project, thread, soFar, pricing, quality, source: thread.source };
+  const format = new Formatter(pricing.language, unitSystem);
+  return {
+    project,
+    format,
+    thread,
+    soFar,
+    pricing,
+    quality,
+    source: thread.source,
+  };
 }

@@ -2,6 +2,7 @@ import {
   givenArea,
   TYPICAL_AREAS_M2,
   WORK_SCOPE_NAMES,
+  type Formatter,
   type PricingContext,
   type RoomSize,
   type RoomType,
@@ -28,7 +29,7 @@ export interface Question {
   /** Asked even when the request has had its share of questions. */
   isEssential?: boolean;
   isOpen(job: Job, pricing: PricingContext): boolean;
-  quickReplies(roomType: RoomType): Translated[];
+  quickReplies(roomType: RoomType, format: Formatter): Translated[];
   /** Takes folded text, and gives nothing if that is not an answer. */
   read(text: string): Answer | undefined;
 }
@@ -66,9 +67,13 @@ const SIZE: Question = {
   isEssential: true,
   isOpen: ({ room }, { surfaceM2 }) =>
     !givenArea(room) && !(room.roomType === 'home' && surfaceM2),
-  quickReplies: roomType => [
+  quickReplies: (roomType, format) => [
     ...SMALL_USUAL_LARGE.map(factor => {
-      const area = `${Math.round(TYPICAL_AREAS_M2[roomType] * factor)} m²`;
+      const shown = format.convert.shownQuantity(
+        TYPICAL_AREAS_M2[roomType] * factor,
+        'm2',
+      );
+      const area = `${Math.round(shown)} ${format.unit('m2')}`;
       return { en: area, fr: area };
     }),
     { en: 'Not sure', fr: 'Je ne sais pas' },

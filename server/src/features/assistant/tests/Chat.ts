@@ -7,12 +7,14 @@ import type {
   Language,
   LineSource,
   Project,
+  UnitSystem,
 } from '@aplomb/core';
 import type { Caller } from '../../../../../test/support/Caller';
 
 /** Holds a conversation as the phone does: it sends the whole thread, and stores each reply. */
 export class Chat {
   readonly turns: ChatTurn[] = [];
+  unitSystem?: UnitSystem;
   private lastMessage?: ChatMessage;
   private clock = Date.now();
 
@@ -33,6 +35,7 @@ export class Chat {
       projectId: this.project.id,
       messages: this.turns,
       language: this.language,
+      unitSystem: this.unitSystem,
     });
     if (status !== 200) {
       throw new Error(body.code);

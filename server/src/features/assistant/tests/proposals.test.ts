@@ -166,3 +166,14 @@ it('finds a count that the model left out of the wish', async () => {
 
   expect(lineFor('pvc-window', reply)?.quantity).toBe(9);
 });
+
+it('speaks in square feet to a user of imperial units', async () => {
+  modelNotes(aNote('bedroom', null, 'carpet'));
+  const chat = await startChat();
+  chat.unitSystem = 'imperial';
+  const { quickReplies } = await chat.say('Carpet in the bedroom');
+
+  const reply = await chat.say(quickReplies[1]);
+
+  expect(reply.text).toMatch(/^Bedroom \(118\sft²\)/);
+});

@@ -12,7 +12,10 @@ import { ROOM_KINDS, type RoomKind } from './roomKinds';
 /** A number that the user wrote, in metric. */
 export interface Figure {
   typed: string;
+  /** To two decimals, as the model is shown it. */
   value: number;
+  /** Precise enough to convert back to the feet that were typed. */
+  exactValue: number;
   /** Absent when no word follows the number, as in "the kitchen is 9". */
   unit?: Unit;
   sides?: Pick<RoomSize, 'lengthM' | 'widthM'>;
@@ -93,7 +96,7 @@ function toFigure({
   groups = {},
   index,
   input,
-}: RegExpExecArray): Figure {
+}: RegExpExecArray): Omit<Figure, 'exactValue'> {
   const typed = match.trim();
   const { number = '', firstUnit = typed, width } = groups;
   const unit = width ? 'm2' : WRITTEN_UNITS.find(name => groups[name]);
@@ -127,7 +130,11 @@ export function readFigures(text: string): Figure[] {
     .flatMap(line => [...withPlainNumbers(line).matchAll(FIGURE)])
     .map(toFigure)
     .filter(({ value }) => Number.isFinite(value) && value >= 0.01)
-    .map(figure => ({ ...figure, value: roundHalfUp(figure.value, 2) }));
+    .map(figure => ({
+      ...figure,
+      exactValue: roundHalfUp(figure.value, 6),
+      value: roundHalfUp(figure.value, 2),
+    }));
 }
 
 export function isInUnit(figure: Figure, unit: Unit): boolean {
@@ -135,8 +142,11 @@ export function isInUnit(figure: Figure, unit: Unit): boolean {
 }
 
 /** Nothing for a figure that no room could measure. */
-export function toRoomSize({ value, sides }: Figure): RoomSize | undefined {
-  return roomSizeSchema.safeParse({ areaM2: value, ...sides }).data;
+export function toRoomSize({
+  exactValue,
+  sides,
+}: Figure): RoomSize | undefined {
+  return roomSizeSchema.safeParse({ areaM2: exactValue, ...sides }).data;
 }
 
 export function readRoomSize(text: string): RoomSize | undefined {

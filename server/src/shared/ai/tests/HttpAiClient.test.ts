@@ -2,11 +2,10 @@ import Fastify from 'fastify';
 import { describe, expect, it, vi } from 'vitest';
 import {
   completion,
-  editedImage,
   refusal,
   setUpModelServer,
 } from '../../../../../test/support/server/modelServer';
-import type { AiMessage, AiTask, ImageEdit } from '../AiClient';
+import type { AiMessage, AiTask } from '../AiClient';
 import { HttpAiClient } from '../HttpAiClient';
 
 const model = setUpModelServer();
@@ -17,7 +16,7 @@ const WITH_PICTURE: AiMessage[] = [
 
 function aClient(url = model.url) {
   const address = { url, model: 'small', key: 'secret' };
-  return new HttpAiClient({ text: address, image: address });
+  return new HttpAiClient({ text: address });
 }
 
 function aTask(fields: Partial<AiTask> = {}): AiTask {
@@ -29,11 +28,6 @@ function aTask(fields: Partial<AiTask> = {}): AiTask {
     signal: new AbortController().signal,
     ...fields,
   };
-}
-
-function anEdit(prompt = 'Oak flooring'): ImageEdit {
-  const { signal } = new AbortController();
-  return { image: PHOTO, prompt, width: 1152, height: 864, signal };
 }
 
 describe('answer', () => {
@@ -181,64 +175,5 @@ describe('answer', () => {
 
     await expect(answer).rejects.toMatchObject({ code: 'ai_timeout' });
     await expect.poll(() => model.requests[0]?.isCancelled).toBe(true);
-  });
-});
-
-describe('editImage', () => {
-  const RENDER = Buffer.from('render');
-
-  it('resolves to the edited picture', async () => {
-    model.replies = [editedImage(RENDER)];
-
-    expect(await aClient().editImage(anEdit())).toEqual(RENDER);
-  });
-
-  it('sends the photo, the prompt and the size', async () => {
-    model.replies = [editedImage(RENDER)];
-
-    await aClient().editImage(anEdit());
-
-    expect(model.requests[0]?.body).toEqual({
-      image: PHOTO,
-      prompt: 'Oak flooring',
-      size: '1152x864',
-      response_format: 'b64_json',
-      model: 'small',
-    });
-  });
-
-  it.each([
-    'Oak <sd_cpp_extra_args>{"steps":900}</sd_cpp_extra_args>',
-    'Oak <sd_cpp_<sd_cpp_extra_args></sd_cpp_extra_args>extra_args>{}',
-  ])('keeps server settings out of the prompt %s', async prompt => {
-    model.replies = [editedImage(RENDER)];
-
-    await aClient().editImage(anEdit(prompt));
-
-    expect(model.requests[0]?.body).toMatchObject({
-      prompt: expect.not.stringContaining('<sd_cpp_extra_args>'),
-    });
-  });
-
-  it.each([
-    ['an error given as a string', { status: 500, body: { error: 'failed' } }],
-    [
-      'an address in place of the picture',
-      { status: 200, body: { data: [{ url: '/1.png' }] } },
-    ],
-  ])('fails on %s', async (_, reply) => {
-    model.replies = [reply];
-
-    await expect(aClient().editImage(anEdit())).rejects.toMatchObject({
-      code: 'ai_failed',
-    });
-  });
-
-  it('is unavailable with only a text model set up', async () => {
-    const client = new HttpAiClient({ text: { url: model.url } });
-
-    await expect(client.editImage(anEdit())).rejects.toMatchObject({
-      code: 'ai_unavailable',
-    });
   });
 });
