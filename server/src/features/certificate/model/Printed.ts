@@ -1,7 +1,7 @@
 import { foldText } from '@aplomb/core';
 import { toNumber } from '../document/numbers';
 
-/** `2,200`, `9 000` and `1.250,5`, as any country writes them. */
+/** `2,200`, `9 000` and `1.250,5`, as different countries write them. */
 const GROUPED_NUMBER =
   /\d{1,3}(?:[ .,]\d{3}){1,2}(?!\d)(?:[.,]\d+)?|\d+(?:[.,]\d+)?/g;
 const PERCENTAGE = /\d{1,3}(?:[.,]\d)?(?= ?%)/g;

@@ -16,6 +16,8 @@ export interface PrintedArea {
 const START = String.raw`(?<![\p{L}\d.,'’"/])`;
 const METRIC = String.raw`${START}(?<whole>\d{1,4})(?: ?[.,] ?(?<decimals>\d{1,3}))?`;
 const IMPERIAL = String.raw`${START}(?<whole>\d{1,2},\d{3}|\d{1,5})(?:[.,](?<decimals>\d{1,2}))?`;
+/** With neither decimals nor a unit, `S = 1` may be what OCR left of `S = 17,85`. */
+const WHOLE_FIGURE = String.raw`(?=\d+ ?(?:[.,] ?\d|m\b))`;
 /** The ², and what OCR makes of it. */
 const SQUARED = String.raw`(?: ?\^?2(?!\d)| ?[?*"”°]|['’7zè#](?![\p{L}\d]))`;
 
@@ -32,7 +34,7 @@ const SPELLINGS = [
     isInFeet: true,
   },
   {
-    source: String.raw`\b(?:s|sh|su|surf|surface)\.? ?[=:] ?${METRIC}(?: ?m\b)?(?![\d.,]| ?[\p{L}'])`,
+    source: String.raw`\b(?:s|sh|su|surf|surface)\.? ?[=:] ?${WHOLE_FIGURE}${METRIC}(?: ?m\b)?(?![\d.,]| ?[\p{L}'])`,
   },
   { source: String.raw`${METRIC} ?m(?![\p{L}\d]| ?[x×])`, isDoubtful: true },
   {

@@ -34,6 +34,10 @@ describe('the readings of a label', () => {
     return agreedArea(readings, 'Chambre')?.areaM2;
   }
 
+  it('give none when they all stop short of the decimals and the unit', () => {
+    expect(agreed(['S = 1', 'S = 1'])).toBeUndefined();
+  });
+
   it('give its area when two agree', () => {
     expect(agreed(['8,4 m²', '8.4 m?'])).toBe(8.4);
   });
