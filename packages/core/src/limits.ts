@@ -3,6 +3,8 @@ export const BYTES_PER_MB = 1_048_576;
 export const LIMITS = {
   linesPerProject: 5_000,
   chatMessageCharacters: 4_000,
+  /** Each may need a call to the model. */
+  wishesPerMessage: 60,
   recordsPerCall: 500,
   /** Well under the 2 MB that Android can read back from one storage row. */
   recordCharacters: 500_000,

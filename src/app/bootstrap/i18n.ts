@@ -78,6 +78,7 @@ export function createI18n(): i18n {
         maxLines: LIMITS.linesPerProject,
         maxPages: LIMITS.pdfPages,
         maxRenders: LIMITS.waitingRenders,
+        maxWishes: LIMITS.wishesPerMessage,
       },
     },
   });

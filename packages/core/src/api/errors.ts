@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   limit_reached: 422,
   too_many_pages: 422,
   too_many_pixels: 422,
+  too_many_wishes: 422,
   damaged_file: 422,
   password_protected: 422,
   not_a_certificate: 422,

@@ -30,6 +30,15 @@ export function sqlStateOf(error: unknown): string | undefined {
   return error instanceof Error ? sqlStateOf(error.cause) : undefined;
 }
 
+function reasonOf(error: unknown): string {
+  if (error instanceof pg.DatabaseError) {
+    return error.message;
+  }
+  return String(error).includes('password')
+    ? 'it asks for a password'
+    : 'no answer';
+}
+
 export async function connectOrExplain(
   databaseUrl: string,
 ): Promise<pg.Client> {
@@ -41,10 +50,8 @@ export async function connectOrExplain(
     await client.connect();
     return client;
   } catch (error) {
-    const reason =
-      error instanceof pg.DatabaseError ? error.message : 'no answer';
     throw new StartupError(
-      `Cannot use PostgreSQL at ${client.host}:${client.port} (${reason}). Start it, or set DATABASE_URL to postgres://user:password@host:port/database.`,
+      `Cannot use PostgreSQL at ${client.host}:${client.port} (${reasonOf(error)}). Start it, or set DATABASE_URL to postgres://user:password@host:port/database.`,
       { cause: error },
     );
   }

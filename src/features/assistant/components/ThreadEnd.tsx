@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  Button,
   Chip,
   errorMessage,
   ErrorNotice,
@@ -42,6 +43,12 @@ export function ThreadEnd({
               ? undefined
               : { label: t('common.retry'), onPress: assistant.retry }
           }
+        />
+        <Button
+          variant="link"
+          size="sm"
+          label={t('assistant.withdraw')}
+          onPress={() => assistant.withdraw(last.id)}
         />
       </View>
     );

@@ -4,6 +4,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RECORDS } from '../../../shared/application/tokens';
 import {
   cacheKeys,
   SHOWN_INLINE,
@@ -11,6 +13,7 @@ import {
   useService,
   type ChatSeed,
 } from '../../../shared/ui';
+import { useUndoToast } from '../../estimate';
 import { FetchReplyUseCase } from '../application/FetchReplyUseCase';
 import {
   PostMessageUseCase,
@@ -30,6 +33,8 @@ export interface Conversation {
   /** Calls `onPosted` once the message is safely stored. */
   send: (text: string, onPosted?: () => void) => void;
   retry: () => void;
+  /** Deletes an unanswered message, which would otherwise go to the model again with each later one. */
+  withdraw: (messageId: string) => void;
 }
 
 export function useConversation(
@@ -37,12 +42,15 @@ export function useConversation(
   seed?: ChatSeed,
 ): Conversation {
   const { language, unitSystem } = useFormatter();
+  const { t } = useTranslation();
+  const offerUndo = useUndoToast();
+  const records = useService(RECORDS);
   const queries = useQueryClient();
   const postMessage = useService(PostMessageUseCase);
   const fetchReply = useService(FetchReplyUseCase);
   const mutationKey = cacheKeys.assistantReply(projectId);
 
-  const { mutate, error } = useMutation({
+  const { mutate, error, reset } = useMutation({
     mutationKey,
     scope: { id: mutationKey.join() },
     meta: SHOWN_INLINE,
@@ -52,6 +60,17 @@ export function useConversation(
         onPosted?.();
       }
       await fetchReply.execute(projectId, language, unitSystem);
+    },
+  });
+
+  const withdrawal = useMutation({
+    mutationFn: (id: string) =>
+      records.edit(projectId, editor => editor.remove(id)),
+    onSuccess: (_nothing, id) => {
+      reset();
+      offerUndo(t('assistant.withdrawn'), () =>
+        records.edit(projectId, editor => editor.restore(id)),
+      );
     },
   });
 
@@ -73,5 +92,6 @@ export function useConversation(
     error,
     send: (text, onPosted) => takeTurn({ message: { text }, onPosted }),
     retry: () => takeTurn({}),
+    withdraw: withdrawal.mutate,
   };
 }

@@ -54,6 +54,7 @@ export function AssistantScreen({
       <View className="flex-1 flex-row">
         <FlatList
           inverted
+          windowSize={5}
           data={assistant.newestFirst}
           renderItem={({ item }) => <ThreadMessage message={item} />}
           ListHeaderComponent={<ThreadEnd assistant={assistant} />}

@@ -193,6 +193,16 @@ describe('the conversation', () => {
     expect(screen.getAllByText('Repaint the bedroom, 12 m²')).toHaveLength(1);
   });
 
+  it('goes on once a message that cannot be answered is deleted', async () => {
+    await openChat([aMessage({ projectId: project.id, text: 'test timeout' })]);
+    await tap('Delete this message');
+    await screen.findByText('Message deleted');
+
+    await sendMessage('Repaint the bedroom, 12 m²');
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeVisible();
+  });
+
   it('offers Retry after 60 s, with the message kept', async () => {
     await openChat();
 

@@ -36,6 +36,8 @@ const en: Record<AppErrorCode | 'unexpected', string> = {
     'This is too large. The limit is 20 MB for a PDF and 15 MB for an image.',
   unsupported_file:
     'This type of file is not supported. Use a PDF, JPEG, PNG, WebP or HEIC.',
+  too_many_wishes:
+    'This asks for more than {{maxWishes}} pieces of work. Delete it, and send it a few rooms at a time.',
   limit_reached: 'This project has reached its limit.',
   too_many_pages:
     'This PDF has more than {{maxPages, number}} pages. Keep only the ones that matter.',
@@ -91,6 +93,8 @@ const fr: typeof en = {
     'Ce fichier est trop lourd. La limite est de 20 Mo pour un PDF et de 15 Mo pour une image.',
   unsupported_file:
     'Ce type de fichier n’est pas pris en charge. Utilisez un PDF, JPEG, PNG, WebP ou HEIC.',
+  too_many_wishes:
+    'Ce message demande plus de {{maxWishes}} postes. Supprimez-le et envoyez-le quelques pièces à la fois.',
   limit_reached: 'Ce projet a atteint sa limite.',
   too_many_pages:
     'Ce PDF dépasse {{maxPages, number}} pages. Ne gardez que les pages utiles.',

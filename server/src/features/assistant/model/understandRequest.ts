@@ -1,4 +1,4 @@
-import type { BookSearch } from '@aplomb/core';
+import { LIMITS, type BookSearch } from '@aplomb/core';
 import { ApiError } from '../../../shared/http/ApiError';
 import type { Conversation } from '../conversation/loadConversation';
 import { WHOLE_HOME } from '../text/roomKinds';
@@ -8,9 +8,6 @@ import { JobReader } from './JobReader';
 import { noteWishes, type Notes } from './noteWishes';
 import { placeNotes } from './placeNotes';
 import type { AskModel } from './Prompt';
-
-/** Each may need a call to the model. */
-const WISHES_PER_REQUEST = 60;
 
 export interface Understanding {
   jobs: Job[];
@@ -40,10 +37,10 @@ export async function understandRequest(
     const advice = await adviseOn(thread.requestText, pricing.language, ask);
     return { jobs: [], skipped: [], advice, unreadableCount };
   }
-  if (notes.flatMap(note => note.wishes).length > WISHES_PER_REQUEST) {
+  if (notes.flatMap(note => note.wishes).length > LIMITS.wishesPerMessage) {
     throw new ApiError(
-      'limit_reached',
-      `A message can ask for ${WISHES_PER_REQUEST} pieces of work at most.`,
+      'too_many_wishes',
+      `A message can ask for ${LIMITS.wishesPerMessage} pieces of work at most.`,
     );
   }
   const reader = new JobReader(conversation, search, ask);

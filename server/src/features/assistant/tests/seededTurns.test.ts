@@ -59,6 +59,6 @@ it('refuses a list of more than 60 works', async () => {
   const chat = await startChat();
 
   await expect(chat.say('- Work\n'.repeat(61), 'certificate')).rejects.toThrow(
-    'limit_reached',
+    'too_many_wishes',
   );
 });
