@@ -16,14 +16,12 @@ const BANNER = /^AI unavailable\./;
 /** The test server, as it answers when no model is set up. */
 const serverWithoutModels = createServer((call, reply) => {
   if (call.url.startsWith('/ai/')) {
-    reply
-      .writeHead(503)
-      .end(
-        JSON.stringify({
-          code: 'ai_unavailable',
-          message: 'No model is set up.',
-        }),
-      );
+    reply.writeHead(503).end(
+      JSON.stringify({
+        code: 'ai_unavailable',
+        message: 'No model is set up.',
+      }),
+    );
     return;
   }
   const { method, headers } = call;
